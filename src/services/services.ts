@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import type { SqliteConnection } from '@/database/sqlite-connection';
+import type { Region } from '@/lib/region/region';
+
+import type { DatePickerProps } from './date-picker';
+import type { FileSharing } from './file-sharing';
+import type { FileStorage } from './file-storage';
+import type { Notifications } from './notifications';
+
+/** Everything that depends on the device. Each entry point passes one to registerApp. */
+export interface Services {
+  /** A function, so that the recovery screen still has the other services when it rejects. */
+  openDatabase: () => Promise<SqliteConnection>;
+  getRegion: () => Region;
+  fileStorage: FileStorage;
+  fileSharing: FileSharing;
+  notifications: Notifications;
+  DatePicker: ComponentType<DatePickerProps>;
+}
