@@ -1,0 +1,19 @@
+import type { DateOrder } from './date-readings';
+
+const MONTH_FIRST_REGIONS = ['US', 'PR', 'GU', 'VI', 'AS', 'PH'];
+const MIXED_ORDER_REGIONS = ['CA'];
+
+/**
+ * Returns the order of day and month to expect, or undefined where both are common. A stated
+ * currency identifies the merchant's region, which differs from that of locale on a trip abroad.
+ */
+export function getExpectedDateOrder(
+  locale: string,
+  statedCurrency?: string,
+): DateOrder | undefined {
+  // An ISO 4217 code starts with its region's code.
+  const region = statedCurrency?.slice(0, 2) ?? /[-_]([A-Z]{2})(?![a-z])/.exec(locale)?.[1];
+  if (region === undefined) return locale === 'en' ? undefined : 'dayFirst';
+  if (MIXED_ORDER_REGIONS.includes(region)) return undefined;
+  return MONTH_FIRST_REGIONS.includes(region) ? 'monthFirst' : 'dayFirst';
+}

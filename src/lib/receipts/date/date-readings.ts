@@ -1,0 +1,107 @@
+import { splitTerms } from '../text/term-pattern';
+import { MONTH_NAMES } from '../vocabulary/date-terms';
+
+export type DateOrder = 'dayFirst' | 'monthFirst';
+
+/** One interpretation of a printed date. It is not checked against the calendar. */
+export interface DateReading {
+  /** Two or four digits, or empty when no year is printed. */
+  year: string;
+  month: number;
+  day: number;
+  /** Set when the reading depends on a regional order of numbers. */
+  order?: DateOrder;
+  /** The format also matches text that is not a date. */
+  isWeak: boolean;
+}
+
+interface DateFormat {
+  pattern: RegExp;
+  /** Each possible meaning of the capture groups; "n" is a month name. */
+  layouts: string[];
+  isWeak?: boolean;
+}
+
+// A recognizer can drop the space between a date and the time that follows it.
+const END = String.raw`(?=\d\d?:\d\d|(?!\d|:\d\d(?!:)))`;
+const START = String.raw`(?:(?<!\d)|(?<=\d:\d\d))`;
+const YEAR = String.raw`((?:19|2\d)\d\d|\d\d)${END}`;
+const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|er)?`;
+const SEPARATOR = String.raw`\s?[./-]\s?`;
+const GAP = String.raw`[\s.,'"/-]{0,3}`;
+const NAME = String.raw`([a-z]{3,20})`;
+
+const FORMATS: DateFormat[] = [
+  createFormat(String.raw`${START}(\d\d?)${SEPARATOR}(\d\d?)${SEPARATOR}'?${YEAR}`, ['dmy', 'mdy']),
+  createFormat(String.raw`(20\d\d)${SEPARATOR}(\d\d?)${SEPARATOR}(\d\d?)`, ['ymd']),
+  createFormat(String.raw`${START}${DAY}${GAP}(?:de |of )?${NAME}${GAP}(?:del? )?${YEAR}`, ['dny']),
+  createFormat(String.raw`(?<![a-z])${NAME}${GAP}${DAY}${GAP}${YEAR}`, ['ndy']),
+  createFormat(String.raw`(20\d\d)${GAP}${NAME}${GAP}(\d\d?)${END}`, ['ynd']),
+  ...[
+    createFormat(String.raw`(?<!\d)(\d\d)[./-](\d\d)[./-](\d\d)${END}`, ['ymd']),
+    // Separators that are misread or missing, and digits that are joined to the date.
+    createFormat(String.raw`(\d\d?)[^\d\t]{1,2}(\d\d?)[^\d\t]{1,2}(20\d\d)`, ['dmy', 'mdy']),
+    createFormat(String.raw`(?<!\d)(\d\d)[\D17]?(\d\d)[\D17]?(20\d\d)`, ['dmy', 'mdy']),
+    createFormat(String.raw`(\d\d?)[.,/-](\d\d?)[ .,/-](\d\d)(?!:)`, ['dmy', 'mdy']),
+    createFormat(String.raw`(?<!\d)(\d\d)[ /17](\d\d)[ ./17](\d\d)${END}`, ['dmy', 'mdy']),
+    createFormat(String.raw`(?<!\d)(20\d\d)\D?(\d\d)\D?(\d\d)`, ['ymd']),
+    createFormat(String.raw`(?<!\d)${DAY}${GAP}${NAME}`, ['dn']),
+    createFormat(String.raw`(?<![a-z])${NAME}${GAP}${DAY}(?![.,]?\d)`, ['nd']),
+  ].map((format) => ({ ...format, isWeak: true })),
+];
+
+const monthsByPrefix = new Map(
+  MONTH_NAMES.flatMap((names, monthIndex) =>
+    splitTerms(names).flatMap((name) =>
+      Array.from(
+        { length: name.length - 2 },
+        (_, index) => [name.slice(0, index + 3), monthIndex + 1] as const,
+      ),
+    ),
+  ),
+);
+
+function createFormat(source: string, layouts: string[]): DateFormat {
+  // The lookahead allows overlapping matches, so an invalid match cannot hide a valid one.
+  return { pattern: new RegExp(`(?=${source})`, 'g'), layouts };
+}
+
+/** Returns every interpretation of every date in normalized text. */
+export function findDateReadings(text: string): DateReading[] {
+  if (!/\d/.test(text)) return [];
+  const repairedText = repairMisreads(text);
+  return FORMATS.flatMap(({ pattern, layouts, isWeak = false }) =>
+    [...repairedText.matchAll(pattern)].flatMap(([, ...groups]) =>
+      layouts.map((layout) => ({ ...parseGroups(groups, layout), isWeak })),
+    ),
+  ).filter(({ month, day }) => month >= 1 && month <= 12 && day >= 1 && day <= 31);
+}
+
+function repairMisreads(text: string): string {
+  return text
+    .replace(/0(?=ct|kt)|(?<=n)0(?=v)/g, 'o')
+    .replace(/(?<=ju)1/g, 'l')
+    .replace(/(?<![a-z])o(?=\d|[./-]\d)|(?<=\d)o(?![a-z])/g, '0')
+    .replace(/(?<![a-z])[il](?=\d?[./-]\d)|(?<=\d[./-]\d{0,3})[il](?![a-z])/g, '1');
+}
+
+function parseGroups(groups: (string | undefined)[], layout: string): Omit<DateReading, 'isWeak'> {
+  const getGroup = (symbol: string): string => groups[layout.indexOf(symbol)] ?? '';
+  const orders: Record<string, DateOrder> = { dmy: 'dayFirst', mdy: 'monthFirst' };
+  return {
+    year: getGroup('y'),
+    month: layout.includes('n') ? parseMonthName(getGroup('n'), layout) : Number(getGroup('m')),
+    day: Number(getGroup('d')),
+    order: orders[layout],
+  };
+}
+
+/** Returns the month from 1 to 12, or 0 when word is not a month name. */
+function parseMonthName(word: string, layout: string): number {
+  // Without spaces, the name is joined to a weekday or a label: "satmar14,2026".
+  const name =
+    layout === 'ndy'
+      ? word.replace(/^(?:.*(?:day|date)|mon|tue|wed|thu|fri|sat|sun|[ap]m)/, '')
+      : word;
+  return monthsByPrefix.get(name) ?? 0;
+}

@@ -1,0 +1,110 @@
+import { countDays, isLocalDate, type LocalDate } from '@/lib/dates/local-date';
+
+import type { Row } from '../layout/rows';
+import { calculateWeightedSum, findMaxBy } from '../statistics';
+import { isWithinOneEdit } from '../text/edit-distance';
+import { compileTerms } from '../text/term-pattern';
+import { OTHER_DATE_TERMS, PURCHASE_DATE_TERMS } from '../vocabulary/date-terms';
+import { type DateOrder, type DateReading, findDateReadings } from './date-readings';
+
+interface DateCandidate extends Pick<DateReading, 'order' | 'isWeak'> {
+  date: LocalDate;
+  /** Days from date to capturedOn. */
+  age: number;
+}
+
+const PURCHASE_DATE_PATTERN = compileTerms(PURCHASE_DATE_TERMS);
+const OTHER_DATE_PATTERN = compileTerms(OTHER_DATE_TERMS);
+const TIME_PATTERN = /\d[:h][0-5]\d/;
+
+// The device can be in an earlier time zone than the merchant.
+const MIN_AGE = -1;
+const MAX_RECENT_AGE = 60;
+const MAX_AGE = 3653;
+
+const WEIGHTS = {
+  isRecent: 4,
+  ageInYears: -0.2,
+  hasTime: 1.5,
+  hasPurchaseLabel: 1.5,
+  isRepeated: 1,
+  hasOtherLabel: -5,
+  contradictsOrder: -2.5,
+  isWeak: -3.5,
+  relativePosition: -0.5,
+};
+
+/** Returns the most likely purchase date that is not after capturedOn. */
+export function findDate(
+  rows: Row[],
+  capturedOn: LocalDate,
+  expectedOrder?: DateOrder,
+): LocalDate | undefined {
+  const candidates = rows.flatMap(({ text }, rowIndex) =>
+    findCandidates(text, capturedOn).map((candidate) => ({ ...candidate, text, rowIndex })),
+  );
+  return findMaxBy(candidates, ({ date, age, order, isWeak, text, rowIndex }) => {
+    const hasTime = TIME_PATTERN.test(text);
+    // A date on its own row continues the sentence above it.
+    const label =
+      hasTime || /[a-z]{4}/.test(text) ? text : `${rows[rowIndex - 1]?.text ?? ''} ${text}`;
+    return calculateWeightedSum(WEIGHTS, {
+      isRecent: age <= MAX_RECENT_AGE,
+      ageInYears: age / 365,
+      hasTime,
+      hasPurchaseLabel: PURCHASE_DATE_PATTERN.test(label),
+      isRepeated: candidates.some((other) => other.date === date && other.rowIndex !== rowIndex),
+      hasOtherLabel: OTHER_DATE_PATTERN.test(label),
+      contradictsOrder:
+        order !== undefined && expectedOrder !== undefined && order !== expectedOrder,
+      isWeak,
+      relativePosition: rowIndex / rows.length,
+    });
+  })?.date;
+}
+
+/** Weak formats and year repair apply only to a row without a well-formed, plausible date. */
+function findCandidates(text: string, capturedOn: LocalDate): DateCandidate[] {
+  const readings = findDateReadings(text);
+  const strongCandidates = readings
+    .filter(({ isWeak }) => !isWeak)
+    .flatMap((reading) => createCandidate(reading, capturedOn, MAX_AGE) ?? []);
+  const captureYear = Number(capturedOn.slice(0, 4));
+  const weakCandidates = readings
+    .filter(
+      ({ order, year, isWeak }) =>
+        strongCandidates.length === 0 || (isWeak && !order && year.length === 2),
+    )
+    .flatMap((reading) =>
+      [String(captureYear), String(captureYear - 1)]
+        .filter((year) => canBeYear(reading, year))
+        .flatMap(
+          (year) =>
+            createCandidate({ ...reading, year, isWeak: true }, capturedOn, MAX_RECENT_AGE) ?? [],
+        ),
+    );
+  return [...strongCandidates, ...weakCandidates];
+}
+
+function canBeYear(reading: DateReading, year: string): boolean {
+  return reading.isWeak
+    ? year.endsWith(reading.year)
+    : isWithinOneEdit(expandYear(reading.year), year);
+}
+
+function expandYear(year: string): string {
+  return year.padStart(4, '20');
+}
+
+function createCandidate(
+  { year, month, day, order, isWeak }: DateReading,
+  capturedOn: LocalDate,
+  maxAge: number,
+): DateCandidate | undefined {
+  const date = [expandYear(year), month, day]
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-');
+  if (!isLocalDate(date)) return undefined;
+  const age = countDays(date, capturedOn) - 1;
+  return age >= MIN_AGE && age <= maxAge ? { date, age, order, isWeak } : undefined;
+}

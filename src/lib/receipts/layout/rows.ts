@@ -1,0 +1,78 @@
+import { normalizeSearchText } from '@/lib/text/normalize-text';
+
+import type { RecognizedLine } from '../receipt-types';
+import { calculateMedian } from '../statistics';
+import { correctOrientation } from './orientation';
+import { NEIGHBOR_COUNT } from './row-alignment';
+import { correctSkew } from './skew';
+import { areStacked, createTextBoxes, type TextBox } from './text-box';
+import { correctWarp } from './warp';
+
+/** One printed row of the receipt. */
+export interface Row {
+  /** From left to right. */
+  boxes: TextBox[];
+  /** The text of boxes in lower case without accents, separated by tabs. */
+  text: string;
+  /** Text height as a multiple of the receipt's median. */
+  relativeHeight: number;
+}
+
+interface BoxPair {
+  upper: TextBox;
+  lower: TextBox;
+  /** Vertical distance between the centers, in text heights. */
+  offset: number;
+}
+
+const MAX_ROW_OFFSET = 0.6;
+const MAX_BOXES_PER_ROW = 12;
+
+/** Reconstructs the printed rows, from top to bottom. */
+export function buildRows(lines: readonly RecognizedLine[]): Row[] {
+  const boxes = correctWarp(correctSkew(correctOrientation(createTextBoxes(lines))));
+  const textHeight = calculateMedianHeight(boxes);
+  return groupBoxes(boxes).map((rowBoxes) => ({
+    boxes: rowBoxes,
+    text: rowBoxes.map(({ text }) => normalizeSearchText(text)).join('\t'),
+    relativeHeight: calculateMedianHeight(rowBoxes) / textHeight,
+  }));
+}
+
+/** Merges the best-aligned pairs first, so that an ambiguous box joins the row with room for it. */
+function groupBoxes(boxes: TextBox[]): TextBox[][] {
+  const groupsByBox = new Map(boxes.map((box) => [box, [box]]));
+  for (const { upper, lower } of findAlignedPairs(boxes)) {
+    const upperGroup = groupsByBox.get(upper) ?? [];
+    const lowerGroup = groupsByBox.get(lower) ?? [];
+    if (!canMerge(upperGroup, lowerGroup)) continue;
+    const mergedGroup = [...upperGroup, ...lowerGroup];
+    for (const box of mergedGroup) groupsByBox.set(box, mergedGroup);
+  }
+  return [...new Set(groupsByBox.values())].map((group) =>
+    group.sort((a, b) => a.centerX - b.centerX),
+  );
+}
+
+function findAlignedPairs(boxes: TextBox[]): BoxPair[] {
+  const pairs: BoxPair[] = [];
+  boxes.forEach((upper, index) => {
+    for (const lower of boxes.slice(index + 1, index + NEIGHBOR_COUNT)) {
+      const offset = (2 * (lower.centerY - upper.centerY)) / (upper.height + lower.height);
+      if (offset < MAX_ROW_OFFSET) pairs.push({ upper, lower, offset });
+    }
+  });
+  return pairs.sort((a, b) => a.offset - b.offset);
+}
+
+function canMerge(group: TextBox[], otherGroup: TextBox[]): boolean {
+  return (
+    group !== otherGroup &&
+    group.length + otherGroup.length <= MAX_BOXES_PER_ROW &&
+    !group.some((box) => otherGroup.some((otherBox) => areStacked(box, otherBox)))
+  );
+}
+
+export function calculateMedianHeight(boxes: TextBox[]): number {
+  return calculateMedian(boxes.map(({ height }) => height));
+}

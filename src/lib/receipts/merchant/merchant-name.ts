@@ -1,0 +1,82 @@
+import { normalizeSearchText } from '@/lib/text/normalize-text';
+
+import { compileTerms, splitTerms } from '../text/term-pattern';
+import {
+  CAPITALIZED_ABBREVIATIONS,
+  GREETING_TERMS,
+  LOWER_CASE_WORDS,
+  OMITTED_LEGAL_FORMS,
+  PRONOUN_TERMS,
+} from '../vocabulary/merchant-terms';
+
+export interface ExtractedName {
+  name: string;
+  followsGreeting: boolean;
+  hasOmittedLegalForm: boolean;
+}
+
+const GREETING_PATTERN = new RegExp(`^.*(?:${compileTerms(GREETING_TERMS).source})`);
+const PRONOUN_PATTERN = new RegExp(`^\\s*(?:${compileTerms(PRONOUN_TERMS).source})`);
+const LEGAL_FORM_PATTERN = compileTerms(OMITTED_LEGAL_FORMS);
+// A store number, a company registration number or a phone number, and everything after it.
+const IDENTIFIER_PATTERN =
+  /(?<=\p{L}.*)(?:(?:\bstore ?)?# ?\d|\bstore \d|\((?:co\b|[a-z]{0,3} ?\d{3})|\b\d{5,}-[a-z]\b|\b\d{3}[ .-]\d{3}[ .-]\d{4}).*$/iu;
+
+/** Removes the greeting, identifiers, legal form and decoration around a name in printed text. */
+export function extractName(printedText: string): ExtractedName {
+  const text = printedText.normalize('NFC');
+  const greetingLength = GREETING_PATTERN.exec(foldCharacters(text))?.[0].length ?? 0;
+  const remainder = text.slice(greetingLength);
+  const followsGreeting =
+    greetingLength > 0 &&
+    /\p{L}{2}/u.test(remainder) &&
+    !PRONOUN_PATTERN.test(foldCharacters(remainder));
+  const fullName = (followsGreeting ? remainder.replace(/!.*/, '') : text).replace(
+    IDENTIFIER_PATTERN,
+    '',
+  );
+  const legalFormIndex = findLegalFormIndex(foldCharacters(fullName));
+  const name = fullName.slice(0, legalFormIndex).replace(/^[^\p{L}\d(&]+|[^\p{L}\d)&]+$/gu, '');
+  return { name, followsGreeting, hasOmittedLegalForm: legalFormIndex !== undefined };
+}
+
+/** Whether normalized text ends with a greeting, so that the name is on the next row. */
+export function endsWithGreeting(text: string): boolean {
+  return GREETING_PATTERN.exec(text)?.[0] === text;
+}
+
+function findLegalFormIndex(text: string): number | undefined {
+  const match = LEGAL_FORM_PATTERN.exec(text);
+  if (!match || match.index < 2) return undefined;
+  // Two-letter forms are also words ("as", "sa") and units ("kg").
+  const isAmbiguous = match[0].replace(/\W/g, '').length === 2;
+  const isSuffix = !/\w/.test(text.slice(match.index + match[0].length)) && !/\d/.test(text);
+  return isAmbiguous && !isSuffix ? undefined : match.index;
+}
+
+/** Like normalizeSearchText, but an index in the result is also an index in text. */
+function foldCharacters(text: string): string {
+  return text
+    .replace(/[^ -~]/g, (character) => normalizeSearchText(character)[0] ?? ' ')
+    .toLowerCase();
+}
+
+const lowerCaseWords = new Set(splitTerms(LOWER_CASE_WORDS));
+const capitalizedAbbreviations = new Set(splitTerms(CAPITALIZED_ABBREVIATIONS));
+
+/** Converts a name in a single letter case to title case. Mixed case is the merchant's own. */
+export function formatName(name: string): string {
+  if (name !== name.toLowerCase() && /[a-z]/.test(name)) return name;
+  return name.replace(/\p{L}+/gu, (word, index: number) => {
+    const lowerCaseWord = word.toLowerCase();
+    const isPossessive = lowerCaseWord === 's' && /['’`]/.test(name.charAt(index - 1));
+    const isInnerWord = index > 0 && index + word.length < name.length;
+    if (isPossessive || (isInnerWord && lowerCaseWords.has(lowerCaseWord))) return lowerCaseWord;
+    const isInitialism =
+      /^[b-df-hj-np-tv-xz]{2,4}$/.test(lowerCaseWord) &&
+      !capitalizedAbbreviations.has(lowerCaseWord);
+    return isInitialism
+      ? word.toUpperCase()
+      : word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
+  });
+}

@@ -1,0 +1,46 @@
+import { compileTerms } from '../text/term-pattern';
+import {
+  ADDRESS_TERMS,
+  CONTACT_TERMS,
+  DOCUMENT_TERMS,
+  MESSAGE_TERMS,
+} from '../vocabulary/header-terms';
+
+/** What a piece of header text is. Only "name" and "location" can be the merchant. */
+export type TextKind =
+  'name' | 'location' | 'address' | 'contact' | 'document' | 'message' | 'price' | 'noise';
+
+const ADDRESS_PATTERN = compileTerms(ADDRESS_TERMS);
+const CONTACT_PATTERN = compileTerms(CONTACT_TERMS);
+const DOCUMENT_PATTERN = compileTerms(DOCUMENT_TERMS);
+const MESSAGE_PATTERN = compileTerms(MESSAGE_TERMS);
+
+const DATE_OR_TIME_PATTERN = /\d[./-]\d\d?[./-]\d\d|\d:\d\d/;
+const PRICE_PATTERN = /(?<![\d.,])\d{1,4}[.,](?:\d\d|\d00)(?![.,-]?\d)/;
+const PHONE_OR_URL_PATTERN = /\d{3}[\s).-]{1,2}\d{3,4}|(?:\d\d[ .]){3}|\w@\w|\.com\b|\.co\./;
+// A house number or postal code before a word, a US state with a ZIP code, or a UK or Canadian code.
+const POSTAL_PATTERN =
+  /^(?:no\W*\d|\d{3,5}[\s,-]*[a-z]{3}|\d{3,5} [nsew]\b|\d{2,4}-\d{3} ?[a-z])|[a-z]{2}[\s.,]*\d{5}\b|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z][a-z\d]\b|, ?[a-z]{2}\.?$/;
+
+/** Classifies normalized text. */
+export function classifyText(text: string): TextKind {
+  if (CONTACT_PATTERN.test(text) || PHONE_OR_URL_PATTERN.test(text)) return 'contact';
+  if (DATE_OR_TIME_PATTERN.test(text)) return 'document';
+  if (PRICE_PATTERN.test(text) && !MESSAGE_PATTERN.test(text)) return 'price';
+  const hasAddressTerm = ADDRESS_PATTERN.test(text);
+  if (hasAddressTerm && /\d/.test(text)) return 'address';
+  if (DOCUMENT_PATTERN.test(text) || /[a-z] ?: ?\w/.test(text)) return 'document';
+  if (POSTAL_PATTERN.test(text)) return 'address';
+  if (MESSAGE_PATTERN.test(text)) return 'message';
+  if (isNoise(text)) return 'noise';
+  return hasAddressTerm ? 'location' : 'name';
+}
+
+function isNoise(text: string): boolean {
+  const letterCount = text.match(/\p{L}/gu)?.length ?? 0;
+  return (
+    letterCount < 2 ||
+    letterCount < text.replace(/[\s.]/g, '').length / 2 ||
+    /([a-z])\1{3}/.test(text)
+  );
+}

@@ -1,0 +1,56 @@
+import { compileTerms } from '../text/term-pattern';
+import { BUSINESS_TERMS, RETAINED_LEGAL_FORMS } from '../vocabulary/merchant-terms';
+import type { Segment } from './segments';
+
+const GENERIC_WORD_PATTERN = new RegExp(
+  compileTerms(BUSINESS_TERMS, RETAINED_LEGAL_FORMS, 'and, the').source,
+  'g',
+);
+const LEGAL_FORM_PATTERN = compileTerms(RETAINED_LEGAL_FORMS);
+const OPEN_ENDING_PATTERN = /(?:&|\b(?:and|of|the|de)|\([^)]*)$/;
+const MAX_SIZE_RATIO = 1.35;
+const MIN_LOGO_SIZE = 1.4;
+const MAX_LOGO_LENGTH = 20;
+
+/** Joins each name that continues on the next row into one segment. */
+export function joinWrappedNames(segments: Segment[]): Segment[] {
+  const joinedSegments: Segment[] = [];
+  for (const segment of segments) {
+    const previous = joinedSegments.at(-1);
+    if (!previous || !isContinuation(previous, segment)) {
+      joinedSegments.push(segment);
+      continue;
+    }
+    joinedSegments[joinedSegments.length - 1] = {
+      ...previous,
+      name: `${previous.name} ${segment.name}`,
+      text: `${previous.text} ${segment.text}`,
+      hasOmittedLegalForm: segment.hasOmittedLegalForm,
+      rowIndex: segment.rowIndex,
+    };
+  }
+  return joinedSegments;
+}
+
+/** Whether text has only words such as "bar & grill", which do not identify a merchant. */
+export function isGenericName(text: string): boolean {
+  return !/\p{L}{2}|\p{L}&\p{L}/u.test(
+    text.replace(/\([^)]*\)?/g, '').replace(GENERIC_WORD_PATTERN, ''),
+  );
+}
+
+function isContinuation(upper: Segment, lower: Segment): boolean {
+  if (upper.kind !== 'name' || lower.kind !== 'name') return false;
+  if (lower.rowIndex !== upper.rowIndex + 1 || lower.followsGreeting) return false;
+  if (upper.hasOmittedLegalForm || upper.text.endsWith('bhd') || lower.text.includes(upper.text))
+    return false;
+  if (OPEN_ENDING_PATTERN.test(upper.text) || lower.text.startsWith('&')) return true;
+  if (isGenericName(lower.text) && LEGAL_FORM_PATTERN.test(lower.text)) return true;
+  if (isGenericName(upper.text)) return true;
+
+  const minSize = Math.min(upper.relativeSize, lower.relativeSize);
+  if (Math.max(upper.relativeSize, lower.relativeSize) > MAX_SIZE_RATIO * minSize) return false;
+  const isStackedLogo =
+    minSize >= MIN_LOGO_SIZE && upper.text.length + lower.text.length <= MAX_LOGO_LENGTH;
+  return isStackedLogo || isGenericName(lower.text);
+}

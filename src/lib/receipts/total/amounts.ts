@@ -1,0 +1,134 @@
+import { getCurrency, isCurrencyCode } from '@/lib/money/currencies';
+
+import { splitTerms } from '../text/term-pattern';
+import { SPACE_GROUPED_CURRENCIES, WHOLE_UNIT_CURRENCIES } from '../vocabulary/currency-terms';
+
+/** Values are integers in thousandths of a major unit, which is exact for every currency. */
+export const VALUE_SCALE = 1000;
+
+/** How one receipt prints its amounts. */
+export interface AmountFormat {
+  fractionDigits: number;
+  usesSpaceGrouping: boolean;
+}
+
+export interface AmountToken {
+  /** Unsigned. */
+  value: number;
+  isNegative: boolean;
+  startIndex: number;
+  endIndex: number;
+}
+
+const DIGITS_BY_MISREAD: Record<string, string> = {
+  o: '0',
+  d: '0',
+  q: '0',
+  i: '1',
+  l: '1',
+  z: '2',
+  s: '5',
+  b: '8',
+};
+const MISREAD_AMOUNT_PATTERN =
+  /(?:(?<![a-z])[oil]|\d)[\dodqilzsb]{0,5}[.,](?:[\do]{3}|[\dodqilzsb]{2})(?![a-z]{2})/g;
+const DATE_OR_TIME_PATTERN = /\d{1,4}([./-])\d\d?\1\d{2,4}|\d\d?:\d\d(?::\d\d|\s?[ap]m)/g;
+const NUMBER_PATTERN = /\d+(?:[.,']\d+)*/g;
+const UNIT_PATTERN = /^(?:\s?%| ?(?:kg|lbs?|oz|ml|cl|gal|ltr|uhr|[ap]m)(?![a-z]))/;
+
+/** Infers the format from currency, unless the printed numbers contradict it. */
+export function detectAmountFormat(texts: string[], currency: string): AmountFormat {
+  const text = texts.join('\n').replace(DATE_OR_TIME_PATTERN, ' ');
+  const twoDigitCount = text.match(/\d[.,]\d\d(?![\d%])/g)?.length ?? 0;
+  const threeDigitCount = text.match(/\d[.,]\d{3}(?![.,]?\d)/g)?.length ?? 0;
+  const usesSpaceGrouping = splitTerms(SPACE_GROUPED_CURRENCIES).includes(currency);
+  const usualDigits = getUsualFractionDigits(currency);
+  if (usualDigits === 2) {
+    const hasOnlyThousands = threeDigitCount >= 3 + 4 * twoDigitCount;
+    return { fractionDigits: hasOnlyThousands ? 0 : 2, usesSpaceGrouping };
+  }
+  const wholeCount = text.match(/\s\d{3,6}$/gm)?.length ?? 0;
+  const hasOnlyCents = twoDigitCount > 2 * (threeDigitCount + wholeCount);
+  return { fractionDigits: hasOnlyCents ? 2 : usualDigits, usesSpaceGrouping };
+}
+
+function getUsualFractionDigits(currency: string): number {
+  if (splitTerms(WHOLE_UNIT_CURRENCIES).includes(currency)) return 0;
+  return isCurrencyCode(currency) ? getCurrency(currency).minorDigits : 2;
+}
+
+/** Removes dates and times, and rewrites "1o.5o", "12. 50", "12,-" and ".50" as plain amounts. */
+export function normalizeAmounts(text: string, format: AmountFormat): string {
+  const repairedText = text
+    .replace(DATE_OR_TIME_PATTERN, '#')
+    .replace(/(\d)(?:\s[.,]\s?|[.,]\s|[.,]{2}|[;·])(?=\d{2,3}(?![.,]?\d))/g, '$1.')
+    .replace(MISREAD_AMOUNT_PATTERN, (token) =>
+      /\d/.test(token)
+        ? token.replace(/[a-z]/g, (letter) => DIGITS_BY_MISREAD[letter] ?? letter)
+        : token,
+    )
+    .replace(/(\d)[.,:]-+(?!\d)/g, '$1.00')
+    .replace(/(^|[\s$£€])\.(?=\d\d(?![.,]?\d))/g, '$10.');
+  return format.usesSpaceGrouping
+    ? repairedText.replace(/(?<![\d.,])\d{1,3}(?: \d{3})+(?!\d)/g, (digits) =>
+        digits.replaceAll(' ', ''),
+      )
+    : repairedText;
+}
+
+/** Finds the well-formed amounts in text from normalizeAmounts. */
+export function findAmounts(text: string, format: AmountFormat): AmountToken[] {
+  return [...text.matchAll(NUMBER_PATTERN)].flatMap(({ 0: digits, index: startIndex }) => {
+    const value = parseValue(digits, format);
+    if (value === undefined) return [];
+    const endIndex = startIndex + digits.length;
+    const prefix = text.slice(0, startIndex);
+    const suffix = text.slice(endIndex);
+    if (UNIT_PATTERN.test(suffix)) return [];
+    // Digits without a separator are a quantity or a code, except at the end of the row.
+    if (/^\d+$/.test(digits) && /\d|[a-z]{4}/.test(suffix)) return [];
+    const isNegative = /(?<!-)[-−](?:[$£€]|r[mp] ?)?$/.test(prefix) || /^-(?![-\d])/.test(suffix);
+    return { value, isNegative, startIndex, endIndex };
+  });
+}
+
+function parseValue(digits: string, { fractionDigits }: AmountFormat): number | undefined {
+  const fractionPattern = fractionDigits === 3 ? /[.,](\d{2,3})$/ : /[.,](\d\d)$/;
+  const fraction = fractionPattern.exec(digits)?.[1];
+  if (fraction === undefined && fractionDigits > 0) return undefined;
+  const integer = digits.replace(fractionPattern, '');
+  const isWellFormed = /^(?:0\d?|[1-9]\d{0,6}|\d{1,4}(?:,\d\d)?(?:[.,']\d{3}){1,2})$/.test(integer);
+  return isWellFormed ? createValue(integer.replace(/\D/g, ''), fraction) : undefined;
+}
+
+/**
+ * Reads a malformed number at the end of a row whose label requires an amount. Digits without a
+ * separator are whole units or cents, whichever is nearer in ratio to referenceValue.
+ */
+export function recoverAmount(text: string, referenceValue: number): number | undefined {
+  const match =
+    /(?<![\d#*x/.,-])(\d{1,6})(?:([\s.,:'-])(\d{1,3}))?\s?(?:[a-z]{1,3}|[^\w%)])?$/.exec(text);
+  if (!match) return undefined;
+  const [, integer = '', separator = '', fraction] = match;
+  if (fraction !== undefined) {
+    const isDecimal = fraction.length === 2 || /[.,]/.test(separator);
+    if (!isDecimal) return undefined;
+    if (fraction.length < 3) return createValue(integer, fraction);
+  }
+  const wholeValue = createValue(integer + (fraction ?? ''));
+  const centValue = fraction ? createValue(integer, fraction.slice(0, 2)) : wholeValue / 100;
+  const canBeCents = wholeValue >= 100 * VALUE_SCALE && referenceValue > 0;
+  return canBeCents && wholeValue * centValue > referenceValue ** 2 ? centValue : wholeValue;
+}
+
+function createValue(integer: string, fraction = ''): number {
+  return Number(integer + fraction.padEnd(3, '0'));
+}
+
+/** Formats value with the format's fraction digits, or more where value has them. */
+export function formatValue(value: number, { fractionDigits }: AmountFormat): string {
+  const integer = Math.floor(value / VALUE_SCALE);
+  const fraction = String(value % VALUE_SCALE).padStart(3, '0');
+  if (fractionDigits === 0 && fraction === '000') return String(integer);
+  return `${integer}.${fraction.slice(0, Math.max(2, fractionDigits))}`;
+}
