@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { type PressableProps, View } from 'react-native';
+
+import { Row } from './row';
+import { Text } from './text';
+
+export interface ListRowProps extends Omit<PressableProps, 'children'> {
+  title: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Moves below the title when both do not fit on one line, so an amount is never truncated. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({ title, subtitle, leading, trailing, ...props }: ListRowProps): ReactNode {
+  return (
+    <Row className="min-h-row" {...props}>
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink grow basis-[45%]">
+          <Text variant="emphasis" numberOfLines={2}>
+            {title}
+          </Text>
+          {typeof subtitle === 'string' ? (
+            <Text variant="secondary" color="content-muted">
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {trailing ? <View className="ml-auto max-w-full items-end">{trailing}</View> : null}
+      </View>
+    </Row>
+  );
+}

@@ -1,0 +1,129 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/theme/theme-provider';
+import { ANIMATION_DURATION_MS } from '@/theme/tokens';
+
+import { IconButton } from './icon-button';
+import { useOverlay } from './overlay-stack';
+import { Text } from './text';
+
+const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+const FULL_HEIGHT_SNAP_POINTS = ['92%'];
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  /** For children that bring their own list. By default the sheet fits and scrolls its content. */
+  isFullHeight?: boolean;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Children render in a portal at the app's root:
+ * they do not see a screen's context, and they update one render after their parent. Keep the state
+ * of a text input in a child component, or leave the input uncontrolled.
+ */
+export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps): ReactNode {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const isTopmost = useOverlay(true, onClose);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    modal?.present();
+    // The library's own close on unmount can be cancelled by the keyboard hiding; dismiss cannot.
+    return () => modal?.dismiss();
+  }, []);
+
+  function handleDismiss(): void {
+    // The library also reports the end of the closing animation that follows an unmount.
+    if (modalRef.current) onClose();
+  }
+
+  const content = (
+    <IsInSheetContext value>
+      <View
+        aria-hidden={!isTopmost}
+        onAccessibilityEscape={onClose}
+        className={`gap-3 px-gutter ${isFullHeight ? 'flex-1' : ''}`}
+        style={{ paddingBottom: isFullHeight ? 0 : insets.bottom + 20 }}
+      >
+        <View className="-mb-1 -mr-3 flex-row items-center">
+          <Text role="heading" variant="heading" className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </View>
+        {children}
+      </View>
+    </IsInSheetContext>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      // When the sheet itself is accessible, iOS hides its content from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      topInset={insets.top}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      {isFullHeight ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, { backgroundColor: colors.backdrop }]}
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} className="pointer-events-none rounded-t-sheet bg-background" />;
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View className="items-center pb-1 pt-2.5">
+      <View className="h-1 w-9 rounded-full bg-outline-muted" />
+    </View>
+  );
+}
