@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely';
 import type { Weekday } from '@/lib/dates/periods';
 
 import type { Database } from './database';
-import type { SettingsTable } from './schema';
+import type { SettingsTable } from './schema/transaction-tables';
 
 export interface Settings {
   baseCurrency: string;

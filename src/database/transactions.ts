@@ -6,7 +6,7 @@ import { normalizeSearchText, normalizeText } from '@/lib/text/normalize-text';
 import type { TransactionType } from '@/lib/transactions/transaction-type';
 
 import type { Database } from './database';
-import type { TransactionsTable } from './schema';
+import type { TransactionsTable } from './schema/transaction-tables';
 
 /** The fields of a transaction that the owner enters. */
 export interface TransactionInput {

@@ -49,6 +49,11 @@ export function getPeriodRange(
   return { start: formatLocalDate(start), end: formatLocalDate(addDays(addUnits(start, 1), -1)) };
 }
 
+/** getPeriodRange for months, which do not depend on the week start. */
+export function getMonthRange(date: LocalDate, monthOffset = 0): DateRange {
+  return getPeriodRange('month', date, 1, monthOffset);
+}
+
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {
   return range.start <= date && date <= range.end;
 }

@@ -1,17 +1,11 @@
 import type { Generated } from 'kysely';
 
-import type { BudgetPeriod } from '@/lib/budgets/budget-period';
 import type { LocalDate } from '@/lib/dates/local-date';
-import type { LocalTime, OffsetDateTime } from '@/lib/dates/offset-date-time';
+import type { OffsetDateTime } from '@/lib/dates/offset-date-time';
 import type { Weekday } from '@/lib/dates/periods';
-import type { RecurrenceFrequency } from '@/lib/recurrence/recurrence-schedule';
 import type { TransactionType } from '@/lib/transactions/transaction-type';
 
-/** SQLite has no boolean type: 0 is false and 1 is true. */
-type BooleanColumn = number;
-
-/** An ISO 8601 instant in UTC. */
-type Timestamp = string;
+import type { BooleanColumn, Timestamp } from './column-types';
 
 export interface SettingsTable {
   id: Generated<number>;
@@ -75,70 +69,11 @@ export interface TransactionTagsTable {
   tagId: string;
 }
 
-export interface BudgetsTable {
-  id: Generated<string>;
-  name: string;
-  period: BudgetPeriod;
-  thresholdPct: number;
-  active: Generated<BooleanColumn>;
-  /** Set when a change of period replaced this budget; its history stops here. */
-  endedOn: LocalDate | null;
-  createdAt: Timestamp;
-}
-
-export interface BudgetRevisionsTable {
-  id: Generated<string>;
-  budgetId: string;
-  /** In base-currency minor units. */
-  limitMinor: number;
-  effectiveFrom: LocalDate;
-}
-
-export interface BudgetCategoriesTable {
-  budgetId: string;
-  categoryId: string;
-}
-
-export interface BudgetAlertLogTable {
-  budgetId: string;
-  periodStart: LocalDate;
-  level: 'threshold' | 'exceeded';
-  sentAt: Timestamp;
-}
-
-export interface RecurrenceRulesTable {
-  id: Generated<string>;
-  type: TransactionType;
-  amountMinor: number;
-  currency: string;
-  categoryId: string;
-  note: string | null;
-  frequency: RecurrenceFrequency;
-  anchorDate: LocalDate;
-  localTime: LocalTime;
-  /** The first occurrence that has not been created. */
-  nextDate: LocalDate;
-  endDate: LocalDate | null;
-  paused: Generated<BooleanColumn>;
-  createdAt: Timestamp;
-}
-
-export interface RecurrenceRuleTagsTable {
-  recurrenceRuleId: string;
-  tagId: string;
-}
-
-export interface DatabaseSchema {
+export interface TransactionTables {
   settings: SettingsTable;
   lastRates: LastRatesTable;
   categories: CategoriesTable;
   transactions: TransactionsTable;
   tags: TagsTable;
   transactionTags: TransactionTagsTable;
-  budgets: BudgetsTable;
-  budgetRevisions: BudgetRevisionsTable;
-  budgetCategories: BudgetCategoriesTable;
-  budgetAlertLog: BudgetAlertLogTable;
-  recurrenceRules: RecurrenceRulesTable;
-  recurrenceRuleTags: RecurrenceRuleTagsTable;
 }

@@ -1,0 +1,5 @@
+import type { BudgetTables } from './budget-tables';
+import type { RecurrenceTables } from './recurrence-tables';
+import type { TransactionTables } from './transaction-tables';
+
+export interface DatabaseSchema extends TransactionTables, BudgetTables, RecurrenceTables {}
