@@ -1,0 +1,1 @@
+export { EditRecurrenceRuleScreen as default } from '@/features/recurrence/edit-recurrence-rule-screen';

@@ -1,0 +1,1 @@
+export { EditTransactionScreen as default } from '@/features/transaction-form/edit-transaction-screen';

@@ -1,0 +1,1 @@
+export { NewTransactionScreen as default } from '@/features/transaction-form/new-transaction-screen';

@@ -1,0 +1,1 @@
+export { RecurrenceRulesScreen as default } from '@/features/recurrence/recurrence-rules-screen';

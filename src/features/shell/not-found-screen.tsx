@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { NotFoundState } from '@/components/not-found-state';
+import { Screen } from '@/components/screen';
+
+export function NotFoundScreen(): ReactNode {
+  return (
+    <Screen>
+      <NotFoundState title="Couldn't find that page" />
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/chip';
+import { ChipRow } from '@/components/chip-row';
+import { DetailRow } from '@/components/detail-row';
+import { FieldError } from '@/components/field-error';
+import { RowGroup } from '@/components/row-group';
+import { FREQUENCY_LABELS } from '@/features/recurrence/frequency-labels';
+import { formatRelativeDate } from '@/lib/dates/format-date';
+import { getDatePart } from '@/lib/dates/offset-date-time';
+import { useRegion } from '@/services/region-provider';
+import { useToday } from '@/services/today-provider';
+
+import { AmountField } from './amount-field';
+import type { FormSheetName } from './form-sheets';
+import type { FormSubject } from './form-subject';
+import { useDetailFields } from './use-detail-fields';
+import type { TransactionFormState } from './use-transaction-form';
+
+interface FormFieldsProps {
+  form: TransactionFormState;
+  subject: FormSubject;
+  /** Shows the optional fields as chips beside the date, in place of rows. */
+  isCompact: boolean;
+  onAmountPress: () => void;
+  onOpenSheet: (sheet: FormSheetName) => void;
+}
+
+/** The amount and the optional fields: everything above the category chips. */
+export function FormFields(props: FormFieldsProps): ReactNode {
+  const { form, subject, isCompact, onAmountPress, onOpenSheet } = props;
+  const detailFields = useDetailFields(form, subject);
+  const dateError = form.errors.occurredAt?.message;
+
+  if (isCompact) {
+    return (
+      <View className="grow gap-1">
+        <View className="grow justify-center">
+          <AmountField form={form} onPress={onAmountPress} />
+        </View>
+        <FieldError
+          message={dateError ?? detailFields.find((field) => field.errorMessage)?.errorMessage}
+        />
+        <ChipRow>
+          <DateAndCurrencyChips {...props} />
+          {detailFields.map(({ sheet, icon, label, value, errorMessage }) => (
+            <Chip
+              key={sheet}
+              icon={value ? undefined : icon}
+              label={value || label}
+              accessibilityLabel={value ? `${label}, ${value}` : label}
+              tone={errorMessage ? 'danger' : 'neutral'}
+              onPress={() => onOpenSheet(sheet)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <View className="grow justify-center gap-2 py-1">
+        <AmountField form={form} onPress={onAmountPress} />
+        <View className="flex-row flex-wrap justify-center gap-2">
+          <DateAndCurrencyChips {...props} />
+        </View>
+        <FieldError message={dateError} className="text-center" />
+      </View>
+      <RowGroup>
+        {detailFields.map(({ sheet, label, value, errorMessage }) => (
+          <View key={sheet}>
+            <DetailRow label={label} value={value} onPress={() => onOpenSheet(sheet)} />
+            <FieldError message={errorMessage} className="px-4 pb-2" />
+          </View>
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function DateAndCurrencyChips({ form, subject, onOpenSheet }: FormFieldsProps): ReactNode {
+  const { occurredAt, recurrence, currency } = form.values;
+  const dateText = formatRelativeDate(getDatePart(occurredAt), useToday(), useRegion());
+  const dateLabel = recurrence
+    ? `${dateText}, ${FREQUENCY_LABELS[recurrence.frequency].toLowerCase()}`
+    : dateText;
+
+  return (
+    <>
+      <Chip
+        icon={recurrence || subject === 'occurrence' ? Repeat : Calendar}
+        label={dateLabel}
+        accessibilityLabel={`Date, ${dateLabel}`}
+        tone={form.errors.occurredAt ? 'danger' : 'neutral'}
+        onPress={() => onOpenSheet('date')}
+      />
+      {subject !== 'recurrenceRule' && (
+        <Chip
+          label={currency}
+          accessibilityLabel={`Currency, ${currency}`}
+          trailingIcon={ChevronDown}
+          onPress={() => onOpenSheet('currency')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback } from 'react';
+import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
+
+import { useDiscardGuard } from '@/components/use-discard-guard';
+import { useSettings } from '@/features/data/settings-context';
+import { useRegion } from '@/services/region-provider';
+import { useToday } from '@/services/today-provider';
+
+import type { TransactionFormValues } from './form-values';
+import { createTransactionFormSchema, type TransactionSubmission } from './transaction-form-schema';
+
+export interface TransactionFormState {
+  values: TransactionFormValues;
+  /** Empty until the first submission, and updated on each change after it. */
+  errors: FieldErrors<TransactionFormValues>;
+  getValues: () => TransactionFormValues;
+  setValues: (changes: Partial<TransactionFormValues>) => void;
+  submit: (onValid: (submission: TransactionSubmission) => void) => void;
+  /** Closes the screen without asking to discard changes. */
+  close: () => void;
+}
+
+export function useTransactionForm(defaultValues: TransactionFormValues): TransactionFormState {
+  const { baseCurrency } = useSettings();
+  const schema = createTransactionFormSchema({
+    baseCurrency,
+    today: useToday(),
+    region: useRegion(),
+  });
+  const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
+    defaultValues,
+    resolver: zodResolver(schema),
+  });
+  const { errors, isDirty, isSubmitted } = formState;
+  const values = useWatch({ control, compute: (currentValues) => currentValues });
+  const close = useDiscardGuard(isDirty);
+
+  const setValues = useCallback(
+    (changes: Partial<TransactionFormValues>) => {
+      for (const [name, value] of Object.entries(changes)) {
+        setValue(name as keyof TransactionFormValues, value, { shouldDirty: true });
+      }
+      // The rules span fields, so every field is validated again.
+      if (isSubmitted) void trigger();
+    },
+    [isSubmitted, setValue, trigger],
+  );
+
+  return {
+    values,
+    errors,
+    getValues,
+    setValues,
+    submit: (onValid) => void handleSubmit((submission) => onValid(submission))(),
+    close,
+  };
+}
+
+export interface FormSheetProps {
+  form: TransactionFormState;
+  onClose: () => void;
+}

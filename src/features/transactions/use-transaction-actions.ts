@@ -1,0 +1,60 @@
+import { useConfirmation } from '@/components/confirm-provider';
+import { useToast } from '@/components/toast-provider';
+import type { Transaction } from '@/database/transaction-queries';
+import { setTransactionArchived } from '@/database/transactions';
+import { useOperation } from '@/features/data/use-operation';
+
+import { deleteTransaction } from './delete-transaction';
+
+export interface TransactionActions {
+  /** Archives or unarchives at once, and offers Undo. */
+  toggleArchived: (transaction: Transaction) => void;
+  /** Deletes after confirmation. */
+  requestDeletion: (transaction: Transaction) => Promise<void>;
+}
+
+export function useTransactionActions({
+  onDeleted,
+}: { onDeleted?: () => void } = {}): TransactionActions {
+  const { showToast } = useToast();
+  const requestConfirmation = useConfirmation();
+
+  const archiveUndo = useOperation({
+    operation: ({ database }, { id, archived }: Transaction) =>
+      setTransactionArchived(database, id, archived),
+    errorMessage: "Couldn't undo that. Open the entry and try again.",
+  });
+
+  const archiveToggle = useOperation({
+    operation: ({ database }, { id, archived }: Transaction) =>
+      setTransactionArchived(database, id, !archived),
+    errorMessage: "Couldn't change this entry. Try again.",
+    onSuccess: (_result, transaction) =>
+      showToast({
+        message: transaction.archived ? 'Entry unarchived' : 'Entry archived',
+        action: { label: 'Undo', onPress: () => archiveUndo.run(transaction) },
+      }),
+  });
+
+  const deletion = useOperation({
+    operation: deleteTransaction,
+    errorMessage: "Couldn't delete this entry. Try again.",
+    onSuccess: () => {
+      showToast({ message: 'Entry deleted' });
+      onDeleted?.();
+    },
+  });
+
+  async function requestDeletion(transaction: Transaction): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this entry?',
+      message:
+        "It leaves your totals, and this can't be undone. To hide it and keep it in your totals, archive it instead.",
+      confirmLabel: 'Delete entry',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.run(transaction.id);
+  }
+
+  return { toggleArchived: archiveToggle.run, requestDeletion };
+}
