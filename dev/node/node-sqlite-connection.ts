@@ -1,7 +1,6 @@
 import type { SqliteConnection } from '@/database/sqlite-connection';
 import Sqlite from 'better-sqlite3';
 
-
 /** Opens real SQLite in Node, for tests and benchmarks. */
 export function openNodeSqliteConnection(filePath = ':memory:'): SqliteConnection {
   const sqlite = new Sqlite(filePath);

@@ -1,0 +1,18 @@
+import { Appearance, TextInput } from 'react-native';
+
+/** Adds the React Native APIs that the app uses and react-native-web lacks. */
+export function installBrowserPolyfills(): void {
+  // BottomSheetTextInput calls this on blur.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  });
+
+  Appearance.setColorScheme = (colorScheme) => {
+    document.documentElement.style.colorScheme = colorScheme === 'unspecified' ? '' : colorScheme;
+  };
+
+  // TextField draws its own focus border, and a phone's scroll bars take no width.
+  const style = document.createElement('style');
+  style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
+  document.head.append(style);
+}

@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/register-app';
+import { Platform } from 'react-native';
+
+import { createBrowserHost } from './browser/browser-host';
+import { createPhoneHost } from './phone/phone-host';
+import { openScenarioDatabase } from './scenario-database';
+
+const { scenario, deviceServices } =
+  Platform.OS === 'web' ? createBrowserHost() : createPhoneHost();
+
+registerApp({
+  ...deviceServices,
+  openDatabase: () => openScenarioDatabase(scenario),
+});
