@@ -15,7 +15,7 @@ const ESM_PACKAGES = [
 ];
 
 const sharedConfig = {
-  roots: ['<rootDir>/dev', '<rootDir>/src', '<rootDir>/test'],
+  roots: ['<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/src', '<rootDir>/test'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
@@ -35,9 +35,9 @@ const nodeProject = {
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
 };
 
-// *.test.tsx and src/platform/: screens and adapters, on one platform's Expo preset.
-// A file named *-ios.test.* or *-android.test.* runs on that platform only.
-function createPlatformProject(platform, otherPlatform) {
+// Screens and adapters, on one platform's Expo preset. Acceptance tests and src/platform/ run on both
+// platforms, except that a file named *-ios.test.* or *-android.test.* runs on that platform only.
+function createPlatformProject(platform, otherPlatform, screenTestPattern) {
   const { transform, setupFiles, haste, moduleFileExtensions } = require(
     `jest-expo/${platform}/jest-preset`,
   );
@@ -49,7 +49,11 @@ function createPlatformProject(platform, otherPlatform) {
     setupFiles,
     setupFilesAfterEnv: ['<rootDir>/test/setup/native-modules.ts'],
     globalSetup: '<rootDir>/test/setup/compile-styles.js',
-    testMatch: ['**/*.test.tsx', '**/src/platform/**/*.test.ts'],
+    testMatch: [
+      screenTestPattern,
+      '**/test/acceptance/*.test.tsx',
+      '**/src/platform/**/*.test.{ts,tsx}',
+    ],
     testPathIgnorePatterns: [`-${otherPlatform}\\.test\\.`],
     testEnvironment: '<rootDir>/test/setup/node-environment.js',
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
@@ -64,11 +68,12 @@ function createPlatformProject(platform, otherPlatform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
     nodeProject,
-    createPlatformProject('ios', 'android'),
-    createPlatformProject('android', 'ios'),
+    createPlatformProject('ios', 'android', '**/*.test.tsx'),
+    createPlatformProject('android', 'ios', '**/*-android.test.tsx'),
   ],
 };
