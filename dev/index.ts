@@ -4,6 +4,8 @@ import { registerApp } from '@/register-app';
 import { Platform } from 'react-native';
 
 import { createBrowserHost } from './browser/browser-host';
+import { createFakeBackupStore } from './fakes/fake-backup-store';
+import { createFakeReceiptReader } from './fakes/fake-receipt-reader';
 import { createPhoneHost } from './phone/phone-host';
 import { openScenarioDatabase } from './scenario-database';
 
@@ -13,4 +15,6 @@ const { scenario, deviceServices } =
 registerApp({
   ...deviceServices,
   openDatabase: () => openScenarioDatabase(scenario),
+  receiptReader: createFakeReceiptReader(deviceServices.getRegion, scenario.receipt),
+  backupStore: createFakeBackupStore(deviceServices.fileStorage, scenario.cloud),
 });

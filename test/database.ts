@@ -6,6 +6,7 @@ import { initializeDatabase } from '@/database/initialize-database';
 import type { InitialSettings } from '@/database/settings';
 import { completeOnboarding } from '@/features/onboarding/complete-onboarding';
 
+import { createNodeServices } from '../dev/node/node-services';
 import { openNodeSqliteConnection } from '../dev/node/node-sqlite-connection';
 
 export { createFakeNotifications } from '../dev/fakes/fake-notifications';
@@ -39,6 +40,20 @@ export async function createTestDatabase(
     ...settings,
   });
   return database;
+}
+
+/** Returns the services of a new install. */
+export function createTestServices() {
+  return createNodeServices(createTemporaryDirectory());
+}
+
+/** Returns the OperationContext of a new, onboarded install. */
+export async function createTestContext(settings: Partial<InitialSettings> = {}) {
+  const services = createTestServices();
+  return {
+    ...services,
+    database: await createTestDatabase(settings, await services.openDatabase()),
+  };
 }
 
 /** Returns every row of every table, to assert that an operation changed nothing. */

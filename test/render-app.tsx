@@ -1,6 +1,5 @@
-import { join } from 'node:path';
-
 import { renderRouter, screen } from 'expo-router/testing-library';
+import { View } from 'react-native';
 
 import type { Database } from '@/database/database';
 import { initializeDatabase } from '@/database/initialize-database';
@@ -10,14 +9,12 @@ import { ServicesContext } from '@/services/services-context';
 
 import { setClock } from './clock';
 import {
-  createTemporaryDirectory,
   createTestDatabase,
+  createTestServices,
   interceptQueries,
-  openNodeSqliteConnection,
   type QueryInterceptor,
 } from './database';
 import { flushUpdates, setWindowSize } from './interactions';
-import { createTestServices } from './test-services';
 
 interface RenderOptions {
   url?: string;
@@ -35,19 +32,19 @@ interface RenderOptions {
 export async function renderApp(options: RenderOptions = {}) {
   setClock(options.now);
   setWindowSize(options.window ?? { width: 390, height: 844 });
-  const directory = createTemporaryDirectory();
-  const databasePath = join(directory, 'tallyslip.db');
+  const nodeServices = createTestServices();
   let { queryInterceptor } = options;
 
   const services = {
-    ...createTestServices(directory),
+    ...nodeServices,
     openDatabase: async () =>
-      interceptQueries(openNodeSqliteConnection(databasePath), (sql) => queryInterceptor?.(sql)),
+      interceptQueries(await nodeServices.openDatabase(), (sql) => queryInterceptor?.(sql)),
+    DatePicker: (props) => <View testID="date-picker" {...props} />,
     ...options.services,
   };
 
   // The test's own connection, which no interceptor affects.
-  const connection = openNodeSqliteConnection(databasePath);
+  const connection = await nodeServices.openDatabase();
   const database =
     options.settings === null
       ? await initializeDatabase(connection)

@@ -1,3 +1,5 @@
+import { deviceCryptography } from '@/platform/device-cryptography';
+
 import { type DevelopmentHost, readScenario } from '../scenario';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserFileSharing } from './browser-file-sharing';
@@ -5,6 +7,8 @@ import { browserFileStorage } from './browser-file-storage';
 import { createBrowserNotifications } from './browser-notifications';
 import { installBrowserPolyfills } from './browser-polyfills';
 import { getBrowserRegion } from './browser-region';
+import { browserSecureStorage } from './browser-secure-storage';
+import { createFakeDeviceAuthentication } from '../fakes/fake-device-authentication';
 
 /** Query parameters choose the scenario (?data=sample), which persists for the browser tab. */
 export function createBrowserHost(): DevelopmentHost {
@@ -21,6 +25,9 @@ export function createBrowserHost(): DevelopmentHost {
       fileStorage: browserFileStorage,
       fileSharing: browserFileSharing,
       notifications: createBrowserNotifications(scenario.notifications),
+      secureStorage: browserSecureStorage,
+      cryptography: deviceCryptography,
+      deviceAuthentication: createFakeDeviceAuthentication(scenario.authentication),
       DatePicker: BrowserDatePicker,
     },
   };

@@ -1,16 +1,16 @@
 import type { Services } from '@/services/services';
 
+import { deviceAuthentication } from './device-authentication';
+import { deviceCryptography } from './device-cryptography';
 import { createDeviceFileSharing } from './device-file-sharing';
 import { deviceFileStorage } from './device-file-storage';
 import { createDeviceNotifications } from './device-notifications';
 import { getDeviceRegion } from './device-region';
+import { deviceSecureStorage } from './device-secure-storage';
 import { NativeDatePicker } from './native-date-picker';
 
 /** The services that a phone provides to the production and development entries alike. */
-export type DeviceServices = Pick<
-  Services,
-  'getRegion' | 'fileStorage' | 'fileSharing' | 'notifications' | 'DatePicker'
->;
+export type DeviceServices = Omit<Services, 'openDatabase' | 'receiptReader' | 'backupStore'>;
 
 export function createDeviceServices(): DeviceServices {
   return {
@@ -18,6 +18,9 @@ export function createDeviceServices(): DeviceServices {
     fileStorage: deviceFileStorage,
     fileSharing: createDeviceFileSharing(deviceFileStorage),
     notifications: createDeviceNotifications(),
+    secureStorage: deviceSecureStorage,
+    cryptography: deviceCryptography,
+    deviceAuthentication,
     DatePicker: NativeDatePicker,
   };
 }
