@@ -36,3 +36,17 @@ export async function insertSettings(database: Database, settings: InitialSettin
     .values({ ...settings, notificationsOn: Number(settings.notificationsOn) })
     .execute();
 }
+
+/** Writes the settings row only. Rows that depend on baseCurrency or weekStart are not converted. */
+export async function updateSettings(
+  database: Database,
+  { notificationsOn, ...changes }: Partial<Settings>,
+): Promise<void> {
+  await database
+    .updateTable('settings')
+    .set({
+      ...changes,
+      ...(notificationsOn !== undefined && { notificationsOn: Number(notificationsOn) }),
+    })
+    .execute();
+}
