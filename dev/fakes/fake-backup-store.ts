@@ -1,4 +1,9 @@
-import { type BackupStore, BackupStoreError } from '@/services/backup-store';
+import {
+  assertValidFileName,
+  assertValidUpload,
+  type BackupStore,
+  BackupStoreError,
+} from '@/services/backup-store';
 import type { FileStorage, StoragePath } from '@/services/file-storage';
 
 export const CLOUD_SCENARIOS = [
@@ -59,12 +64,14 @@ export function createFakeBackupStore(
     },
 
     async put(name, bytes) {
+      assertValidUpload(name, bytes);
       await startTransfer();
       if (store.scenario === 'storage-full') throw new BackupStoreError('storage-full');
       await fileStorage.writeFile(getPath(name), bytes);
     },
 
     async get(name) {
+      assertValidFileName(name);
       await startTransfer();
       if ((await fileStorage.getFileSize(getPath(name))) === null)
         throw new BackupStoreError('not-found');
@@ -72,6 +79,7 @@ export function createFakeBackupStore(
     },
 
     async delete(name) {
+      assertValidFileName(name);
       assertReachable();
       await fileStorage.deletePath(getPath(name));
     },

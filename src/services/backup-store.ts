@@ -2,6 +2,8 @@ export interface StoredFile {
   name: string;
   /** In bytes. null when the provider cannot report it before a download. */
   size: number | null;
+  /** true while the file is on this device only: iCloud uploads it after put has resolved. */
+  isUploadPending?: boolean;
 }
 
 /** A flat directory in the owner's own cloud account. Methods reject with BackupStoreError. */
@@ -34,4 +36,20 @@ export class BackupStoreError extends Error {
     this.name = 'BackupStoreError';
     this.failure = failure;
   }
+}
+
+/** Rejects a name that could leave the directory or change the meaning of a provider's query. */
+export function assertValidFileName(name: string): void {
+  if (/^\w[\w.-]*$/.test(name)) return;
+  const cause = new RangeError(`name must be one path segment, received "${name}"`);
+  throw new BackupStoreError('refused', { cause });
+}
+
+export function assertValidUpload(name: string, bytes: Uint8Array): void {
+  assertValidFileName(name);
+  if (bytes.length <= MAX_STORED_FILE_SIZE) return;
+  const cause = new RangeError(
+    `bytes.length must not exceed ${MAX_STORED_FILE_SIZE}, received ${bytes.length}`,
+  );
+  throw new BackupStoreError('refused', { cause });
 }
