@@ -1,4 +1,15 @@
+import { buildRows, type Row } from '@/lib/receipts/layout/rows';
 import type { RecognizedLine } from '@/lib/receipts/parse-receipt';
+
+/** A receipt from an invented merchant, dated 4 March 2026. */
+export interface ReceiptSample {
+  description: string;
+  locale: string;
+  currency: string;
+  expected: { total: string; merchant: string };
+  /** In the notation of createLines. */
+  text: string;
+}
 
 const CHARACTER_WIDTH = 12;
 const TEXT_HEIGHT = 24;
@@ -26,6 +37,10 @@ export function createLines(text: string): RecognizedLine[] {
       })
       .filter((line) => line.text !== '');
   });
+}
+
+export function createRows(text: string): Row[] {
+  return buildRows(createLines(text));
 }
 
 /** Moves the corners of each line with transform, and returns their axis-aligned boxes. */

@@ -1,4 +1,4 @@
-import { findCurrency } from './currency/find-currency';
+import { findCurrency, removeConversionRows } from './currency/find-currency';
 import { getExpectedDateOrder } from './date/date-order';
 import { findDate } from './date/find-date';
 import { buildRows } from './layout/rows';
@@ -13,7 +13,7 @@ export function parseReceipt(
   lines: readonly RecognizedLine[],
   context: ReceiptContext,
 ): ParsedReceipt {
-  const rows = buildRows(lines);
+  const rows = removeConversionRows(buildRows(lines), context.currency);
   const currency = findCurrency(rows);
   return {
     ...findTotals(rows, currency ?? context.currency),

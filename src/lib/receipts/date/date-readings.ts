@@ -31,11 +31,14 @@ const SEPARATOR = String.raw`\s?[./-]\s?`;
 const GAP = String.raw`[\s.,'"/-]{0,3}`;
 const NAME = String.raw`([a-z]{3,20})`;
 
+const PRICE_BOX_PATTERN = /\t\D?\d+[.,]\d\d\D{0,3}$/;
+const DOTTED_PHONE_PATTERN = /0\d(?:\.\d\d){4}/g;
+
 const FORMATS: DateFormat[] = [
   createFormat(String.raw`${START}(\d\d?)${SEPARATOR}(\d\d?)${SEPARATOR}'?${YEAR}`, ['dmy', 'mdy']),
   createFormat(String.raw`(20\d\d)${SEPARATOR}(\d\d?)${SEPARATOR}(\d\d?)`, ['ymd']),
   createFormat(String.raw`${START}${DAY}${GAP}(?:de |of )?${NAME}${GAP}(?:del? )?${YEAR}`, ['dny']),
-  createFormat(String.raw`(?<![a-z])${NAME}${GAP}${DAY}${GAP}${YEAR}`, ['ndy']),
+  createFormat(String.raw`(?<![a-z])${NAME}${GAP}${DAY}(?=\D|20\d\d)${GAP}${YEAR}`, ['ndy']),
   createFormat(String.raw`(20\d\d)${GAP}${NAME}${GAP}(\d\d?)${END}`, ['ynd']),
   ...[
     createFormat(String.raw`(?<!\d)(\d\d)[./-](\d\d)[./-](\d\d)${END}`, ['ymd']),
@@ -44,22 +47,13 @@ const FORMATS: DateFormat[] = [
     createFormat(String.raw`(?<!\d)(\d\d)[\D17]?(\d\d)[\D17]?(20\d\d)`, ['dmy', 'mdy']),
     createFormat(String.raw`(\d\d?)[.,/-](\d\d?)[ .,/-](\d\d)(?!:)`, ['dmy', 'mdy']),
     createFormat(String.raw`(?<!\d)(\d\d)[ /17](\d\d)[ ./17](\d\d)${END}`, ['dmy', 'mdy']),
-    createFormat(String.raw`(?<!\d)(20\d\d)\D?(\d\d)\D?(\d\d)`, ['ymd']),
+    createFormat(String.raw`(?<!\d)(20\d\d)\D?(\d\d)[^\d:]?(\d\d)`, ['ymd']),
     createFormat(String.raw`(?<!\d)${DAY}${GAP}${NAME}`, ['dn']),
-    createFormat(String.raw`(?<![a-z])${NAME}${GAP}${DAY}(?![.,]?\d)`, ['nd']),
+    createFormat(String.raw`(?<![a-z])${NAME}${GAP}${DAY}(?=\d\d:|(?![.,]?\d))`, ['nd']),
   ].map((format) => ({ ...format, isWeak: true })),
 ];
 
-const monthsByPrefix = new Map(
-  MONTH_NAMES.flatMap((names, monthIndex) =>
-    splitTerms(names).flatMap((name) =>
-      Array.from(
-        { length: name.length - 2 },
-        (_, index) => [name.slice(0, index + 3), monthIndex + 1] as const,
-      ),
-    ),
-  ),
-);
+const monthNames = MONTH_NAMES.map(splitTerms);
 
 function createFormat(source: string, layouts: string[]): DateFormat {
   // The lookahead allows overlapping matches, so an invalid match cannot hide a valid one.
@@ -68,8 +62,9 @@ function createFormat(source: string, layouts: string[]): DateFormat {
 
 /** Returns every interpretation of every date in normalized text. */
 export function findDateReadings(text: string): DateReading[] {
-  if (!/\d/.test(text)) return [];
-  const repairedText = repairMisreads(text);
+  // Most rows have fewer than three digits apart from their price.
+  if (!/\d\D*\d\D*\d/.test(text.replace(PRICE_BOX_PATTERN, ''))) return [];
+  const repairedText = repairMisreads(text.replace(DOTTED_PHONE_PATTERN, ''));
   return FORMATS.flatMap(({ pattern, layouts, isWeak = false }) =>
     [...repairedText.matchAll(pattern)].flatMap(([, ...groups]) =>
       layouts.map((layout) => ({ ...parseGroups(groups, layout), isWeak })),
@@ -81,6 +76,8 @@ function repairMisreads(text: string): string {
   return text
     .replace(/0(?=ct|kt)|(?<=n)0(?=v)/g, 'o')
     .replace(/(?<=ju)1/g, 'l')
+    .replace(/(?<=\d)s(?=[./-]\d)/g, '5')
+    .replace(/(?<=\d)b(?=[./-]\d)/g, '8')
     .replace(/(?<![a-z])o(?=\d|[./-]\d)|(?<=\d)o(?![a-z])/g, '0')
     .replace(/(?<![a-z])[il](?=\d?[./-]\d)|(?<=\d[./-]\d{0,3})[il](?![a-z])/g, '1');
 }
@@ -99,9 +96,9 @@ function parseGroups(groups: (string | undefined)[], layout: string): Omit<DateR
 /** Returns the month from 1 to 12, or 0 when word is not a month name. */
 function parseMonthName(word: string, layout: string): number {
   // Without spaces, the name is joined to a weekday or a label: "satmar14,2026".
-  const name =
-    layout === 'ndy'
-      ? word.replace(/^(?:.*(?:day|date)|mon|tue|wed|thu|fri|sat|sun|[ap]m)/, '')
-      : word;
-  return monthsByPrefix.get(name) ?? 0;
+  const name = layout.startsWith('n')
+    ? word.replace(/^(?:.*(?:day|date)|mon|tue|wed|thu|fri|sat|sun|[ap]m)/, '')
+    : word;
+  if (name.length < 3) return 0;
+  return 1 + monthNames.findIndex((names) => names.some((fullName) => fullName.startsWith(name)));
 }

@@ -2,10 +2,10 @@ import { countDays, isLocalDate, type LocalDate } from '@/lib/dates/local-date';
 
 import type { Row } from '../layout/rows';
 import { calculateWeightedSum, findMaxBy } from '../statistics';
+import { type DateOrder, type DateReading, findDateReadings } from './date-readings';
 import { isWithinOneEdit } from '../text/edit-distance';
 import { compileTerms } from '../text/term-pattern';
 import { OTHER_DATE_TERMS, PURCHASE_DATE_TERMS } from '../vocabulary/date-terms';
-import { type DateOrder, type DateReading, findDateReadings } from './date-readings';
 
 interface DateCandidate extends Pick<DateReading, 'order' | 'isWeak'> {
   date: LocalDate;
@@ -17,10 +17,12 @@ const PURCHASE_DATE_PATTERN = compileTerms(PURCHASE_DATE_TERMS);
 const OTHER_DATE_PATTERN = compileTerms(OTHER_DATE_TERMS);
 const TIME_PATTERN = /\d[:h][0-5]\d/;
 
-// The device can be in an earlier time zone than the merchant.
+// Ages are in days. The device can be in an earlier time zone than the merchant.
 const MIN_AGE = -1;
 const MAX_RECENT_AGE = 60;
-const MAX_AGE = 3653;
+// An older date is more likely a misread year.
+const MAX_TRUSTED_AGE = 4 * 365;
+const MAX_AGE = 20 * 365;
 
 const WEIGHTS = {
   isRecent: 4,
@@ -44,14 +46,11 @@ export function findDate(
     findCandidates(text, capturedOn).map((candidate) => ({ ...candidate, text, rowIndex })),
   );
   return findMaxBy(candidates, ({ date, age, order, isWeak, text, rowIndex }) => {
-    const hasTime = TIME_PATTERN.test(text);
-    // A date on its own row continues the sentence above it.
-    const label =
-      hasTime || /[a-z]{4}/.test(text) ? text : `${rows[rowIndex - 1]?.text ?? ''} ${text}`;
+    const label = getLabel(text, rows[rowIndex - 1]?.text ?? '');
     return calculateWeightedSum(WEIGHTS, {
       isRecent: age <= MAX_RECENT_AGE,
       ageInYears: age / 365,
-      hasTime,
+      hasTime: TIME_PATTERN.test(text),
       hasPurchaseLabel: PURCHASE_DATE_PATTERN.test(label),
       isRepeated: candidates.some((other) => other.date === date && other.rowIndex !== rowIndex),
       hasOtherLabel: OTHER_DATE_PATTERN.test(label),
@@ -63,18 +62,28 @@ export function findDate(
   })?.date;
 }
 
-/** Weak formats and year repair apply only to a row without a well-formed, plausible date. */
+/** A date alone on its row continues the row above, unless that row has a date of its own. */
+function getLabel(text: string, previousText: string): string {
+  const isAlone = !TIME_PATTERN.test(text) && !/[a-z]{4}/.test(text);
+  return isAlone && !/\d[./-]\d/.test(previousText) ? `${previousText} ${text}` : text;
+}
+
+/**
+ * A weak format or a repaired year must give a recent date. Apart from YY/MM/DD, they apply only to
+ * a row without a well-formed, plausible date.
+ */
 function findCandidates(text: string, capturedOn: LocalDate): DateCandidate[] {
-  const readings = findDateReadings(text);
+  // Without a year, a time or a label, "2 mayo" is an item.
+  const readings = findDateReadings(text).filter(
+    ({ year }) => year !== '' || TIME_PATTERN.test(text) || PURCHASE_DATE_PATTERN.test(text),
+  );
   const strongCandidates = readings
     .filter(({ isWeak }) => !isWeak)
     .flatMap((reading) => createCandidate(reading, capturedOn, MAX_AGE) ?? []);
+  const hasTrustedDate = strongCandidates.some(({ age }) => age <= MAX_TRUSTED_AGE);
   const captureYear = Number(capturedOn.slice(0, 4));
   const weakCandidates = readings
-    .filter(
-      ({ order, year, isWeak }) =>
-        strongCandidates.length === 0 || (isWeak && !order && year.length === 2),
-    )
+    .filter(({ order, year, isWeak }) => !hasTrustedDate || (isWeak && !order && year.length === 2))
     .flatMap((reading) =>
       [String(captureYear), String(captureYear - 1)]
         .filter((year) => canBeYear(reading, year))

@@ -33,6 +33,7 @@ function calculateReversedShare(boxes: TextBox[]): number {
   return labelBoxes.filter(({ centerX }) => centerX > columnX).length / labelBoxes.length;
 }
 
-function rotateQuarterTurn({ text, centerX, centerY, width, height }: TextBox): TextBox {
-  return { text, centerX: -centerY, centerY: centerX, width: height, height: width };
+function rotateQuarterTurn(box: TextBox): TextBox {
+  const { centerX, centerY, width, height } = box;
+  return { ...box, centerX: -centerY, centerY: centerX, width: height, height: width };
 }

@@ -1,13 +1,18 @@
 import { calculateQuantile } from '../statistics';
-import { areStacked, isAmountBox, isLabelBox, type TextBox } from './text-box';
+import { areStacked, type BoxContent, isAmountBox, type TextBox } from './text-box';
 
 /** Boxes of one row are at most this many positions apart in top-to-bottom order. */
 export const NEIGHBOR_COUNT = 20;
 
 // Vertical offset, in text heights, at which two boxes no longer count as aligned.
 const ALIGNMENT_TOLERANCE = 0.5;
-// Relative to a label with an amount on its right, the most reliable sign of a row.
-const GENERIC_PAIR_WEIGHT = 0.4;
+// How reliably a box with an amount on its right indicates a row. Any other pair counts as "other".
+const PAIR_WEIGHTS: Record<BoxContent, number> = {
+  summaryLabel: 1.3,
+  label: 0.8,
+  amount: 0.4,
+  other: 0.4,
+};
 
 /** Returns evenly spaced slopes (dy/dx) from -maxSlope to maxSlope. */
 export function createSlopeRange(maxSlope: number, step: number): number[] {
@@ -16,25 +21,23 @@ export function createSlopeRange(maxSlope: number, step: number): number[] {
 }
 
 /**
- * For each box and each of slopes, scores from 0 to 1 how well a row with that slope connects the
+ * For each box and each of slopes, scores how well a row with that slope connects the
  * box to another on its left. boxes are in top-to-bottom order; slopes are from createSlopeRange.
  */
 export function scoreRowAlignment(boxes: TextBox[], slopes: number[]): Float32Array[] {
   // Tilt inflates the height of wide boxes, so the lower quartile is nearer to the text height.
   const heights = boxes.map(({ height }) => height);
   const tolerance = ALIGNMENT_TOLERANCE * calculateQuantile(heights, 0.25);
-  const labelBoxes = new Set(boxes.filter(isLabelBox));
   const [minSlope = 0, secondSlope = 0] = slopes;
   const step = secondSlope - minSlope;
 
   return boxes.map((box, boxIndex) => {
     const scores = new Float32Array(slopes.length);
-    const isAmount = isAmountBox(box);
     const startIndex = Math.max(0, boxIndex - NEIGHBOR_COUNT);
     for (const neighbor of boxes.slice(startIndex, boxIndex + NEIGHBOR_COUNT)) {
       const distance = box.centerX - neighbor.centerX;
       if (distance <= 0 || areStacked(box, neighbor)) continue;
-      const weight = isAmount && labelBoxes.has(neighbor) ? 1 : GENERIC_PAIR_WEIGHT;
+      const weight = PAIR_WEIGHTS[isAmountBox(box) ? neighbor.content : 'other'];
       const slope = (box.centerY - neighbor.centerY) / distance;
       applyKernel(scores, (slope - minSlope) / step, tolerance / distance / step, weight);
     }

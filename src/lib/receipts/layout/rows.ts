@@ -5,7 +5,7 @@ import { calculateMedian } from '../statistics';
 import { correctOrientation } from './orientation';
 import { NEIGHBOR_COUNT } from './row-alignment';
 import { correctSkew } from './skew';
-import { areStacked, createTextBoxes, type TextBox } from './text-box';
+import { areStacked, compareBoxes, createTextBoxes, type TextBox } from './text-box';
 import { correctWarp } from './warp';
 
 /** One printed row of the receipt. */
@@ -28,9 +28,33 @@ interface BoxPair {
 const MAX_ROW_OFFSET = 0.6;
 const MAX_BOXES_PER_ROW = 12;
 
+// A longer receipt loses boxes from its middle, which holds only items. This bounds the parse time.
+const MAX_BOX_COUNT = 400;
+const HEADER_BOX_COUNT = 150;
+const MAX_REGROUPED_BOX_COUNT = 250;
+const ALTERNATIVE_SLOPES = [-0.04, 0.04, -0.08, 0.08];
+
 /** Reconstructs the printed rows, from top to bottom. */
 export function buildRows(lines: readonly RecognizedLine[]): Row[] {
-  const boxes = correctWarp(correctSkew(correctOrientation(createTextBoxes(lines))));
+  const boxes = correctOrientation(createTextBoxes(lines));
+  boxes.splice(HEADER_BOX_COUNT, Math.max(0, boxes.length - MAX_BOX_COUNT));
+  return createRows(correctWarp(correctSkew(boxes)));
+}
+
+/** Regroups rows at nearby slopes, which pair labels with the amounts above or below. */
+export function buildAlternativeRows(rows: Row[]): Row[][] {
+  const boxes = rows.flatMap((row) => row.boxes);
+  if (boxes.length > MAX_REGROUPED_BOX_COUNT) return [];
+  return ALTERNATIVE_SLOPES.map((slope) =>
+    createRows(
+      boxes
+        .map((box) => ({ ...box, centerY: box.centerY - slope * box.centerX }))
+        .sort(compareBoxes),
+    ),
+  );
+}
+
+function createRows(boxes: TextBox[]): Row[] {
   const textHeight = calculateMedianHeight(boxes);
   return groupBoxes(boxes).map((rowBoxes) => ({
     boxes: rowBoxes,

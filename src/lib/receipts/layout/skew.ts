@@ -1,21 +1,22 @@
-import { calculateMedian, calculateWeightedSum, findMaxBy } from '../statistics';
+import { calculateMedian, calculateSum, calculateWeightedSum, findMaxBy } from '../statistics';
 import { createSlopeRange, NEIGHBOR_COUNT, scoreRowAlignment } from './row-alignment';
-import { compareBoxes, getLeftEdge, getRightEdge, type TextBox } from './text-box';
+import { compareBoxes, getLeftEdge, getRightEdge, isAmountBox, type TextBox } from './text-box';
 
 // About 27 degrees.
 const MAX_SLOPE = 0.5;
 const SLOPE_STEP = 0.01;
 const SLOPES = createSlopeRange(MAX_SLOPE, SLOPE_STEP);
-const MAX_SAMPLE_SIZE = 200;
 
 // Rows are evenly spaced, so a slope that pairs each label with the next row's amount aligns almost
 // as well as the true one. Box heights and the direction of the columns resolve that ambiguity.
 const WEIGHTS = { rowAlignment: 1, heightAgreement: 0.5, columnAgreement: 0.25, steepness: -0.3 };
 const AGREEMENT_TOLERANCE = 0.06;
+// In steps of SLOPE_STEP.
+const VOTE_WINDOW = [-2, -1, 0, 1, 2];
 
 /** Rotates boxes so that rows are horizontal, and shrinks each to the size of its text. */
 export function correctSkew(boxes: TextBox[]): TextBox[] {
-  const angle = Math.atan(estimateSlope(boxes.slice(0, MAX_SAMPLE_SIZE)));
+  const angle = Math.atan(estimateSlope(boxes));
   return boxes.map((box) => unrotateBox(box, angle)).sort(compareBoxes);
 }
 
@@ -52,20 +53,30 @@ function estimateSlopeMagnitude(boxes: TextBox[]): number {
   return Math.max(0, calculateMedian(gradients));
 }
 
-/** Returns the row slope that is perpendicular to the most frequent direction of box edges. */
+/** Returns the row slope that is perpendicular to the most frequent direction of the columns. */
 function estimateSlopeFromColumns(boxes: TextBox[]): number {
-  const voteCounts = new Map([[0, 1]]);
+  const voteCounts = new Map<number, number>();
   forEachNeighborPair(boxes, (a, b) => {
     const distance = b.centerY - a.centerY;
-    if (distance < a.height + b.height) return;
-    for (const offset of [getLeftEdge(a) - getLeftEdge(b), getRightEdge(a) - getRightEdge(b)]) {
-      if (Math.abs(offset / distance) > MAX_SLOPE) continue;
+    if (distance < Math.min(a.height, b.height) / 2) return;
+    for (const offset of getColumnOffsets(a, b)) {
       const bin = Math.round(offset / distance / SLOPE_STEP);
       voteCounts.set(bin, (voteCounts.get(bin) ?? 0) + 1);
     }
   });
-  const [modeBin = 0] = findMaxBy([...voteCounts], ([, voteCount]) => voteCount) ?? [];
-  return modeBin * SLOPE_STEP;
+  const countNearbyVotes = (slope: number): number =>
+    calculateSum(
+      VOTE_WINDOW.map((offset) => voteCounts.get(Math.round(slope / SLOPE_STEP) + offset) ?? 0),
+    );
+  // The flatter slope wins a tie.
+  return findMaxBy(SLOPES, (slope) => countNearbyVotes(slope) - Math.abs(slope)) ?? 0;
+}
+
+/** Amounts are aligned on the right; other text is aligned on the left or centered. */
+function getColumnOffsets(a: TextBox, b: TextBox): number[] {
+  if (isAmountBox(a) !== isAmountBox(b)) return [];
+  if (isAmountBox(a)) return [getRightEdge(a) - getRightEdge(b)];
+  return [getLeftEdge(a) - getLeftEdge(b), a.centerX - b.centerX];
 }
 
 function forEachNeighborPair(boxes: TextBox[], visit: (a: TextBox, b: TextBox) => void): void {
@@ -74,14 +85,15 @@ function forEachNeighborPair(boxes: TextBox[], visit: (a: TextBox, b: TextBox) =
   });
 }
 
-function unrotateBox({ text, centerX, centerY, width, height }: TextBox, angle: number): TextBox {
+function unrotateBox(box: TextBox, angle: number): TextBox {
+  const { text, centerX, centerY, width, height } = box;
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
   const determinant = cos ** 2 - sin ** 2;
   // The lower bounds apply to background text, which does not share the receipt's angle.
   const minHeight = Math.min(height, width / text.length);
   return {
-    text,
+    ...box,
     centerX: centerX * cos + centerY * sin,
     centerY: centerY * cos - centerX * sin,
     width: Math.max((width * cos - height * Math.abs(sin)) / determinant, width / 2),

@@ -7,6 +7,9 @@ const SLOPES = createSlopeRange(0.12, 0.01);
 // per unit of slope.
 const TRANSITION_COST = 0.2;
 const STEEPNESS_COST = 0.5;
+// Keeps a short receipt, whose few boxes say little about slope, level.
+const INITIAL_STEEPNESS_COST = 8;
+const INITIAL_SCORES = SLOPES.map((slope) => -INITIAL_STEEPNESS_COST * Math.abs(slope));
 
 /** Levels rows whose slope varies along a deskewed receipt, through perspective or curled paper. */
 export function correctWarp(boxes: TextBox[]): TextBox[] {
@@ -24,7 +27,7 @@ export function correctWarp(boxes: TextBox[]): TextBox[] {
 function estimateLocalSlopes(boxes: TextBox[]): number[] {
   const pathScores: number[][] = [];
   for (const alignments of scoreRowAlignment(boxes, SLOPES)) {
-    const previousScores = applyTransitions(pathScores.at(-1) ?? []);
+    const previousScores = applyTransitions(pathScores.at(-1) ?? INITIAL_SCORES);
     pathScores.push(
       SLOPES.map(
         (slope, index) =>

@@ -15,20 +15,23 @@ export interface ExtractedName {
   hasOmittedLegalForm: boolean;
 }
 
-const GREETING_PATTERN = new RegExp(`^.*(?:${compileTerms(GREETING_TERMS).source})`);
+const GREETING_PATTERN = compileTerms(GREETING_TERMS);
 const PRONOUN_PATTERN = new RegExp(`^\\s*(?:${compileTerms(PRONOUN_TERMS).source})`);
 const LEGAL_FORM_PATTERN = compileTerms(OMITTED_LEGAL_FORMS);
+const LETTER_SPACING_PATTERN = /(?<!\S)\p{L}(?: \p{L}){3,}(?!\S)/gu;
 // A store number, a company registration number or a phone number, and everything after it.
 const IDENTIFIER_PATTERN =
-  /(?<=\p{L}.*)(?:(?:\bstore ?)?# ?\d|\bstore \d|\((?:co\b|[a-z]{0,3} ?\d{3})|\b\d{5,}-[a-z]\b|\b\d{3}[ .-]\d{3}[ .-]\d{4}).*$/iu;
+  /(?<=\p{L}.*)(?:(?:\bstore ?)?# ?\d|\bstore \d|\((?:co\b|[a-z]{0,3} ?\d{3})|\b\d{5,}-[a-z]\b| 0\d{5,}$|\b\d{3}[ .-]\d{3}[ .-]\d{4}).*$/iu;
 
 /** Removes the greeting, identifiers, legal form and decoration around a name in printed text. */
 export function extractName(printedText: string): ExtractedName {
-  const text = printedText.normalize('NFC');
-  const greetingLength = GREETING_PATTERN.exec(foldCharacters(text))?.[0].length ?? 0;
-  const remainder = text.slice(greetingLength);
+  const text = printedText
+    .normalize('NFC')
+    .replace(LETTER_SPACING_PATTERN, (letters) => letters.replaceAll(' ', ''));
+  const greetingEndIndex = findGreetingEndIndex(foldCharacters(text));
+  const remainder = text.slice(greetingEndIndex);
   const followsGreeting =
-    greetingLength > 0 &&
+    greetingEndIndex > 0 &&
     /\p{L}{2}/u.test(remainder) &&
     !PRONOUN_PATTERN.test(foldCharacters(remainder));
   const fullName = (followsGreeting ? remainder.replace(/!.*/, '') : text).replace(
@@ -42,14 +45,21 @@ export function extractName(printedText: string): ExtractedName {
 
 /** Whether normalized text ends with a greeting, so that the name is on the next row. */
 export function endsWithGreeting(text: string): boolean {
-  return GREETING_PATTERN.exec(text)?.[0] === text;
+  return text !== '' && findGreetingEndIndex(text) === text.length;
+}
+
+/** Returns 0 when text has no greeting. */
+function findGreetingEndIndex(text: string): number {
+  const match = GREETING_PATTERN.exec(text);
+  return match ? match.index + match[0].length : 0;
 }
 
 function findLegalFormIndex(text: string): number | undefined {
   const match = LEGAL_FORM_PATTERN.exec(text);
   if (!match || match.index < 2) return undefined;
-  // Two-letter forms are also words ("as", "sa") and units ("kg").
-  const isAmbiguous = match[0].replace(/\W/g, '').length === 2;
+  // Without dots, two-letter forms are also words ("as", "sa") and units ("kg").
+  const isAmbiguous =
+    match[0].replace(/[^a-z.]/g, '').length === 2 || text[match.index - 1] === '.';
   const isSuffix = !/\w/.test(text.slice(match.index + match[0].length)) && !/\d/.test(text);
   return isAmbiguous && !isSuffix ? undefined : match.index;
 }

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@/lib/text/normalize-text';
 
 import { calculateMedianHeight, type Row } from '../layout/rows';
-import { getLeftEdge, getRightEdge, type TextBox } from '../layout/text-box';
+import { getLeftEdge, getRightEdge, isAmountBox, type TextBox } from '../layout/text-box';
 import { calculateMedian, calculateQuantile } from '../statistics';
 import { type ExtractedName, extractName } from './merchant-name';
 import { classifyText, type TextKind } from './text-kind';
@@ -18,6 +18,8 @@ export interface Segment extends ExtractedName {
   centerOffset: number;
 }
 
+export const MAX_HEADER_ROW_COUNT = 25;
+
 // In text heights.
 const MAX_WORD_GAP = 2;
 const MAX_HEIGHT_RATIO = 1.8;
@@ -27,24 +29,31 @@ export function createSegments(rows: Row[]): Segment[] {
   const allBoxes = rows.flatMap(({ boxes }) => boxes);
   const characterSize = calculateCharacterSize(allBoxes);
   const leftEdge = calculateQuantile(allBoxes.map(getLeftEdge), 0.1);
-  const rightEdge = calculateQuantile(allBoxes.map(getRightEdge), 0.9);
+  const receiptWidth = calculateQuantile(allBoxes.map(getRightEdge), 0.9) - leftEdge;
 
-  return rows.flatMap((row, rowIndex) =>
-    splitBoxes(row.boxes).map((boxes) => {
-      const extractedName = extractName(boxes.map((box) => box.text).join(' '));
-      const text = normalizeSearchText(extractedName.name);
-      const centerX =
-        (Math.min(...boxes.map(getLeftEdge)) + Math.max(...boxes.map(getRightEdge))) / 2;
+  return rows.flatMap((row, rowIndex) => {
+    if (rowIndex >= MAX_HEADER_ROW_COUNT && row.boxes.some(isAmountBox)) return [];
+    return splitBoxes(row.boxes).map((boxes) => {
+      const { name, followsGreeting, hasOmittedLegalForm } = extractName(
+        boxes.map((box) => box.text).join(' '),
+      );
+      const text = normalizeSearchText(name);
       return {
-        ...extractedName,
+        name,
+        followsGreeting,
+        hasOmittedLegalForm,
         text,
         kind: classifyText(text),
         rowIndex,
         relativeSize: calculateCharacterSize(boxes) / characterSize,
-        centerOffset: Math.abs((centerX - leftEdge) / (rightEdge - leftEdge) - 0.5) || 0,
+        centerOffset: Math.abs((calculateCenterX(boxes) - leftEdge) / receiptWidth - 0.5),
       };
-    }),
-  );
+    });
+  });
+}
+
+function calculateCenterX(boxes: TextBox[]): number {
+  return (Math.min(...boxes.map(getLeftEdge)) + Math.max(...boxes.map(getRightEdge))) / 2;
 }
 
 /** The geometric mean of height and character width: printers can double either one. */

@@ -4,9 +4,10 @@ import {
   CONTACT_TERMS,
   DOCUMENT_TERMS,
   MESSAGE_TERMS,
+  WEAK_MESSAGE_TERMS,
 } from '../vocabulary/header-terms';
 
-/** What a piece of header text is. Only "name" and "location" can be the merchant. */
+/** What a piece of header text is. A location has a street term but no number. */
 export type TextKind =
   'name' | 'location' | 'address' | 'contact' | 'document' | 'message' | 'price' | 'noise';
 
@@ -14,26 +15,33 @@ const ADDRESS_PATTERN = compileTerms(ADDRESS_TERMS);
 const CONTACT_PATTERN = compileTerms(CONTACT_TERMS);
 const DOCUMENT_PATTERN = compileTerms(DOCUMENT_TERMS);
 const MESSAGE_PATTERN = compileTerms(MESSAGE_TERMS);
+const WEAK_MESSAGE_PATTERN = compileTerms(WEAK_MESSAGE_TERMS);
+const MIN_PHRASE_WORD_COUNT = 4;
 
 const DATE_OR_TIME_PATTERN = /\d[./-]\d\d?[./-]\d\d|\d:\d\d/;
 const PRICE_PATTERN = /(?<![\d.,])\d{1,4}[.,](?:\d\d|\d00)(?![.,-]?\d)/;
 const PHONE_OR_URL_PATTERN = /\d{3}[\s).-]{1,2}\d{3,4}|(?:\d\d[ .]){3}|\w@\w|\.com\b|\.co\./;
 // A house number or postal code before a word, a US state with a ZIP code, or a UK or Canadian code.
 const POSTAL_PATTERN =
-  /^(?:no\W*\d|\d{3,5}[\s,-]*[a-z]{3}|\d{3,5} [nsew]\b|\d{2,4}-\d{3} ?[a-z])|[a-z]{2}[\s.,]*\d{5}\b|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z][a-z\d]\b|, ?[a-z]{2}\.?$/;
+  /^(?:no\W*\d|\d+[a-z.]+(?:st|rd|ave)\b|\d{3,5}[\s,-]*[a-z]{3}|\d{3,5} [nsew]\b|\d{2,4}-\d{3} ?[a-z])|[a-z]{2}[\s.,]*\d{5}\b|\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z][a-z\d]\b|, ?[a-z]{2}\.?$/;
 
 /** Classifies normalized text. */
 export function classifyText(text: string): TextKind {
   if (CONTACT_PATTERN.test(text) || PHONE_OR_URL_PATTERN.test(text)) return 'contact';
   if (DATE_OR_TIME_PATTERN.test(text)) return 'document';
-  if (PRICE_PATTERN.test(text) && !MESSAGE_PATTERN.test(text)) return 'price';
+  if (PRICE_PATTERN.test(text) && !isMessage(text)) return 'price';
   const hasAddressTerm = ADDRESS_PATTERN.test(text);
   if (hasAddressTerm && /\d/.test(text)) return 'address';
   if (DOCUMENT_PATTERN.test(text) || /[a-z] ?: ?\w/.test(text)) return 'document';
   if (POSTAL_PATTERN.test(text)) return 'address';
-  if (MESSAGE_PATTERN.test(text)) return 'message';
+  if (isMessage(text)) return 'message';
   if (isNoise(text)) return 'noise';
   return hasAddressTerm ? 'location' : 'name';
+}
+
+function isMessage(text: string): boolean {
+  const isPhrase = text.split(' ').length >= MIN_PHRASE_WORD_COUNT;
+  return MESSAGE_PATTERN.test(text) || (isPhrase && WEAK_MESSAGE_PATTERN.test(text));
 }
 
 function isNoise(text: string): boolean {

@@ -1,6 +1,6 @@
+import type { Segment } from './segments';
 import { compileTerms } from '../text/term-pattern';
 import { BUSINESS_TERMS, RETAINED_LEGAL_FORMS } from '../vocabulary/merchant-terms';
-import type { Segment } from './segments';
 
 const GENERIC_WORD_PATTERN = new RegExp(
   compileTerms(BUSINESS_TERMS, RETAINED_LEGAL_FORMS, 'and, the').source,
@@ -45,7 +45,8 @@ function isContinuation(upper: Segment, lower: Segment): boolean {
   if (upper.hasOmittedLegalForm || upper.text.endsWith('bhd') || lower.text.includes(upper.text))
     return false;
   if (OPEN_ENDING_PATTERN.test(upper.text) || lower.text.startsWith('&')) return true;
-  if (isGenericName(lower.text) && LEGAL_FORM_PATTERN.test(lower.text)) return true;
+  if (startsWithLegalForm(lower.text)) return true;
+  if (/^\d/.test(lower.text)) return false;
   if (isGenericName(upper.text)) return true;
 
   const minSize = Math.min(upper.relativeSize, lower.relativeSize);
@@ -53,4 +54,11 @@ function isContinuation(upper: Segment, lower: Segment): boolean {
   const isStackedLogo =
     minSize >= MIN_LOGO_SIZE && upper.text.length + lower.text.length <= MAX_LOGO_LENGTH;
   return isStackedLogo || isGenericName(lower.text);
+}
+
+/** Whether text is the end of a name: "(m) sdn bhd", "trading sdn bhd". */
+function startsWithLegalForm(text: string): boolean {
+  return (
+    LEGAL_FORM_PATTERN.test(text) && (isGenericName(text) || /^(?:.{0,4}\()?[^(]*\)/.test(text))
+  );
 }

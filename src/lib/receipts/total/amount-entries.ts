@@ -1,7 +1,7 @@
+import { isCurrencyCode } from '@/lib/money/currencies';
+
 import type { Row } from '../layout/rows';
-import { calculateQuantile } from '../statistics';
-import { compileTerms } from '../text/term-pattern';
-import { COUNT_TERMS } from '../vocabulary/total-terms';
+import { calculateMedian } from '../statistics';
 import {
   type AmountFormat,
   type AmountToken,
@@ -11,6 +11,8 @@ import {
   VALUE_SCALE,
 } from './amounts';
 import { classifyLabel, isPaymentRole, isSumRole, isTotalRole, type LabelRole } from './label-role';
+import { compileTerms } from '../text/term-pattern';
+import { COUNT_TERMS } from '../vocabulary/total-terms';
 
 /** A label and the amounts that follow it. One row can hold several entries. */
 export interface AmountEntry {
@@ -39,12 +41,12 @@ export function extractEntries(rows: Row[], format: AmountFormat): AmountEntry[]
     return { text, tokens: findAmounts(text, format) };
   });
   const values = tokenizedRows.flatMap(({ tokens }) => tokens.map(({ value }) => value));
-  const referenceValue = calculateQuantile(values, 0.9);
+  const medianValue = calculateMedian(values.filter((value) => value > 0));
   const entries = tokenizedRows
     .flatMap(({ text, tokens }, rowIndex) =>
       tokens.length > 0
         ? splitRow(text, tokens, rowIndex)
-        : recoverEntry(text, rowIndex, referenceValue),
+        : recoverEntry(text, rowIndex, medianValue),
     )
     .filter((entry) => !isCount(entry, format));
   return attachDetachedAmounts(entries);
@@ -59,9 +61,10 @@ export function selectValuedEntries(entries: AmountEntry[]): ValuedEntry[] {
     }));
 }
 
-/** Whether the entry's label is empty apart from punctuation or a currency marker. */
+/** Whether the entry's label is empty apart from punctuation, a tax code or a currency marker. */
 export function isUnlabelled({ role, label }: AmountEntry): boolean {
-  return role === 'item' && label.replace(/[^a-z]/g, '').length <= 3;
+  const letters = label.replace(/[^a-z]/g, '');
+  return role === 'item' && (letters.length <= 2 || isCurrencyCode(letters.toUpperCase()));
 }
 
 function createEntry(label: string, rowIndex: number): AmountEntry {
@@ -83,12 +86,12 @@ function splitRow(text: string, tokens: AmountToken[], rowIndex: number): Amount
   return entries;
 }
 
-function recoverEntry(text: string, rowIndex: number, referenceValue: number): AmountEntry {
+function recoverEntry(text: string, rowIndex: number, medianValue: number): AmountEntry {
   const entry = createEntry(text, rowIndex);
   // Digits after a card name or a generic term are usually an identifier.
   const requiresAmount =
     isTotalRole(entry.role) || ['subtotal', 'tender', 'change'].includes(entry.role);
-  const value = requiresAmount ? recoverAmount(text, referenceValue) : undefined;
+  const value = requiresAmount ? recoverAmount(text, medianValue) : undefined;
   return value === undefined ? entry : { ...entry, values: [value], isUncertain: true };
 }
 
@@ -109,7 +112,10 @@ function attachDetachedAmounts(entries: AmountEntry[]): AmountEntry[] {
       if (values.length > 0 || !requiresAmount) return entry;
       const source = [entries[index + 1], entries[index - 1]].find(
         (neighbor) =>
-          neighbor?.values.length === 1 && isUnlabelled(neighbor) && !attachedEntries.has(neighbor),
+          neighbor?.values.length === 1 &&
+          isUnlabelled(neighbor) &&
+          !neighbor.label.includes('%') &&
+          !attachedEntries.has(neighbor),
       );
       if (!source) return entry;
       attachedEntries.add(source);

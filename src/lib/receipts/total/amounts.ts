@@ -10,6 +10,8 @@ export const VALUE_SCALE = 1000;
 export interface AmountFormat {
   fractionDigits: number;
   usesSpaceGrouping: boolean;
+  /** Decides whether the "s" of "s4.00" is a misread "$" or a misread "5". */
+  usesDollarSign: boolean;
 }
 
 export interface AmountToken {
@@ -33,23 +35,40 @@ const DIGITS_BY_MISREAD: Record<string, string> = {
 const MISREAD_AMOUNT_PATTERN =
   /(?:(?<![a-z])[oil]|\d)[\dodqilzsb]{0,5}[.,](?:[\do]{3}|[\dodqilzsb]{2})(?![a-z]{2})/g;
 const DATE_OR_TIME_PATTERN = /\d{1,4}([./-])\d\d?\1\d{2,4}|\d\d?:\d\d(?::\d\d|\s?[ap]m)/g;
+// Crowns, rupees and dirhams are often printed without decimals.
+const WHOLE_AMOUNT_PATTERN =
+  /(?<![\d.,])\d+(?=\s?(?:kc|czk|kr|sek|nok|dkk|dhs?)\b)|(?<=(?:\b(?:rs|kr)\.?|₹)\s?)\d+(?![.,]?\d)/g;
+const LEADING_S_PATTERN = /\bs(?=\d*[.,]\d\d)/g;
+const BROKEN_SEPARATOR_PATTERN = /(?<=\d)(?: [.,]\s?|[.,]\s|[.,]{2}|[;·])(?=\d{2,3}(?![.,]?\d))/g;
+const SPACE_GROUPED_PATTERN = /(?<![\d.,])\d{1,3}(?: \d{3})+(?!\d)/g;
+const DASH_FRACTION_PATTERN = /(?<=\d)[.,:]-+(?!\d)/g;
+const BARE_FRACTION_PATTERN = /(?<=^|[\s$£€])\.(?=\d\d(?![.,]?\d))/g;
 const NUMBER_PATTERN = /\d+(?:[.,']\d+)*/g;
+const TRAILING_NUMBER_PATTERN =
+  /(?<![\d#*x/.,-])(?!0\d\d)(\d{1,6})(?:([\s.,:'-])(\d{1,3}))?\s?(?:[a-z]{1,3}|[^\w%)])?$/;
+const MAX_MEDIAN_MULTIPLE = 30;
 const UNIT_PATTERN = /^(?:\s?%| ?(?:kg|lbs?|oz|ml|cl|gal|ltr|uhr|[ap]m)(?![a-z]))/;
 
-/** Infers the format from currency, unless the printed numbers contradict it. */
 export function detectAmountFormat(texts: string[], currency: string): AmountFormat {
   const text = texts.join('\n').replace(DATE_OR_TIME_PATTERN, ' ');
+  return {
+    fractionDigits: detectFractionDigits(text, currency),
+    usesSpaceGrouping: splitTerms(SPACE_GROUPED_CURRENCIES).includes(currency),
+    usesDollarSign:
+      text.includes('$') ||
+      (isCurrencyCode(currency) && getCurrency(currency).symbol.includes('$')),
+  };
+}
+
+/** Returns the usual digits of currency, unless the numbers in text contradict them. */
+function detectFractionDigits(text: string, currency: string): number {
   const twoDigitCount = text.match(/\d[.,]\d\d(?![\d%])/g)?.length ?? 0;
   const threeDigitCount = text.match(/\d[.,]\d{3}(?![.,]?\d)/g)?.length ?? 0;
-  const usesSpaceGrouping = splitTerms(SPACE_GROUPED_CURRENCIES).includes(currency);
   const usualDigits = getUsualFractionDigits(currency);
-  if (usualDigits === 2) {
-    const hasOnlyThousands = threeDigitCount >= 3 + 4 * twoDigitCount;
-    return { fractionDigits: hasOnlyThousands ? 0 : 2, usesSpaceGrouping };
-  }
+  // A fuel receipt prints two numbers with three decimals: the volume and the unit price.
+  if (usualDigits === 2) return threeDigitCount > 2 + 4 * twoDigitCount ? 0 : 2;
   const wholeCount = text.match(/\s\d{3,6}$/gm)?.length ?? 0;
-  const hasOnlyCents = twoDigitCount > 2 * (threeDigitCount + wholeCount);
-  return { fractionDigits: hasOnlyCents ? 2 : usualDigits, usesSpaceGrouping };
+  return twoDigitCount > 2 * (threeDigitCount + wholeCount) ? 2 : usualDigits;
 }
 
 function getUsualFractionDigits(currency: string): number {
@@ -59,21 +78,22 @@ function getUsualFractionDigits(currency: string): number {
 
 /** Removes dates and times, and rewrites "1o.5o", "12. 50", "12,-" and ".50" as plain amounts. */
 export function normalizeAmounts(text: string, format: AmountFormat): string {
-  const repairedText = text
+  return text
     .replace(DATE_OR_TIME_PATTERN, '#')
-    .replace(/(\d)(?:\s[.,]\s?|[.,]\s|[.,]{2}|[;·])(?=\d{2,3}(?![.,]?\d))/g, '$1.')
-    .replace(MISREAD_AMOUNT_PATTERN, (token) =>
-      /\d/.test(token)
-        ? token.replace(/[a-z]/g, (letter) => DIGITS_BY_MISREAD[letter] ?? letter)
-        : token,
+    .replace(LEADING_S_PATTERN, format.usesDollarSign ? '$' : '5')
+    .replace(BROKEN_SEPARATOR_PATTERN, '.')
+    .replace(MISREAD_AMOUNT_PATTERN, replaceMisreadDigits)
+    .replace(SPACE_GROUPED_PATTERN, (digits) =>
+      format.usesSpaceGrouping ? digits.replaceAll(' ', '') : digits,
     )
-    .replace(/(\d)[.,:]-+(?!\d)/g, '$1.00')
-    .replace(/(^|[\s$£€])\.(?=\d\d(?![.,]?\d))/g, '$10.');
-  return format.usesSpaceGrouping
-    ? repairedText.replace(/(?<![\d.,])\d{1,3}(?: \d{3})+(?!\d)/g, (digits) =>
-        digits.replaceAll(' ', ''),
-      )
-    : repairedText;
+    .replace(WHOLE_AMOUNT_PATTERN, '$&.00')
+    .replace(DASH_FRACTION_PATTERN, '.00')
+    .replace(BARE_FRACTION_PATTERN, '0.');
+}
+
+function replaceMisreadDigits(token: string): string {
+  if (!/\d/.test(token)) return token;
+  return token.replace(/[a-z]/g, (letter) => DIGITS_BY_MISREAD[letter] ?? letter);
 }
 
 /** Finds the well-formed amounts in text from normalizeAmounts. */
@@ -103,22 +123,21 @@ function parseValue(digits: string, { fractionDigits }: AmountFormat): number | 
 
 /**
  * Reads a malformed number at the end of a row whose label requires an amount. Digits without a
- * separator are whole units or cents, whichever is nearer in ratio to referenceValue.
+ * separator are whole units, unless that is far above medianValue, the receipt's median amount.
  */
-export function recoverAmount(text: string, referenceValue: number): number | undefined {
-  const match =
-    /(?<![\d#*x/.,-])(\d{1,6})(?:([\s.,:'-])(\d{1,3}))?\s?(?:[a-z]{1,3}|[^\w%)])?$/.exec(text);
+export function recoverAmount(text: string, medianValue: number): number | undefined {
+  const match = TRAILING_NUMBER_PATTERN.exec(text);
   if (!match) return undefined;
-  const [, integer = '', separator = '', fraction] = match;
-  if (fraction !== undefined) {
-    const isDecimal = fraction.length === 2 || /[.,]/.test(separator);
-    if (!isDecimal) return undefined;
-    if (fraction.length < 3) return createValue(integer, fraction);
-  }
-  const wholeValue = createValue(integer + (fraction ?? ''));
-  const centValue = fraction ? createValue(integer, fraction.slice(0, 2)) : wholeValue / 100;
-  const canBeCents = wholeValue >= 100 * VALUE_SCALE && referenceValue > 0;
-  return canBeCents && wholeValue * centValue > referenceValue ** 2 ? centValue : wholeValue;
+  const [, integer = '', separator = '', fraction = ''] = match;
+  if (fraction.length === 2) return createValue(integer, fraction);
+  if (/[^.,]/.test(separator)) return undefined;
+  if (fraction.length === 1) return createValue(integer, fraction);
+
+  const wholeValue = createValue(integer + fraction);
+  const isPlausible = medianValue === 0 || wholeValue <= MAX_MEDIAN_MULTIPLE * medianValue;
+  if (isPlausible || wholeValue < 100 * VALUE_SCALE) return wholeValue;
+  // The third digit of "12.501" is a misread tax code; "1250" has lost its separator.
+  return fraction ? createValue(integer, fraction.slice(0, 2)) : wholeValue / 100;
 }
 
 function createValue(integer: string, fraction = ''): number {

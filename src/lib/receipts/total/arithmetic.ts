@@ -10,7 +10,7 @@ export interface Adjustment {
 }
 
 const MAX_ADJUSTMENT_COUNT = 7;
-const BANKNOTE_MULTIPLE = 5 * VALUE_SCALE;
+const ROUND_TENDER_MULTIPLE = 5 * VALUE_SCALE;
 
 export function findAdjustments(entries: ValuedEntry[]): Adjustment[] {
   return entries.flatMap((base, baseIndex) => {
@@ -39,7 +39,7 @@ function getSignedTerms({ role, value, isNegative }: ValuedEntry): number[] {
   return [];
 }
 
-/** Returns the last subtotal plus the labelled adjustments that directly follow it. */
+/** Returns the last subtotal plus the labelled adjustments that directly follow it, if any. */
 export function calculateAdjustedSubtotal(entries: ValuedEntry[]): number | undefined {
   const subtotalIndex = entries.findLastIndex(({ role }) => role === 'subtotal');
   const subtotal = entries[subtotalIndex];
@@ -50,7 +50,7 @@ export function calculateAdjustedSubtotal(entries: ValuedEntry[]): number | unde
     if (term === undefined || entry.role === 'item') break;
     sum += term;
   }
-  return sum;
+  return sum === subtotal.value ? undefined : sum;
 }
 
 /** Returns each payment minus the change that follows it. */
@@ -72,16 +72,16 @@ export function calculateSplitPayment(entries: ValuedEntry[]): number | undefine
   return payments.length > 1 ? calculateSum(payments.map(({ value }) => value)) : undefined;
 }
 
-/** Finds values that are followed by a round amount and the difference, whatever their labels. */
-export function findCashSequenceValues(entries: ValuedEntry[]): number[] {
-  return entries
-    .filter(({ role, value }, index) => {
-      const [tender, change] = entries.slice(index + 1, index + 3);
-      if (!tender || !change || role === 'tax' || change.role === 'tax') return false;
-      const isRound = tender.value % BANKNOTE_MULTIPLE === 0;
-      return isRound && change.value > 0 && tender.value - change.value === value;
-    })
-    .map(({ value }) => value);
+/** Finds each value that is followed by a round amount and the difference, whatever the labels. */
+export function findCashSequences(entries: ValuedEntry[]): { total: number; tender: number }[] {
+  return entries.flatMap(({ role, value }, index) => {
+    const [tender, change] = entries.slice(index + 1, index + 3);
+    if (!tender || !change || role === 'tax' || change.role === 'tax') return [];
+    const isRound = tender.value % ROUND_TENDER_MULTIPLE === 0;
+    const isSequence =
+      isRound && value > 0 && change.value > 0 && tender.value - change.value === value;
+    return isSequence ? { total: value, tender: tender.value } : [];
+  });
 }
 
 /** Finds values that equal the sum of two or more entries directly above them. */
@@ -125,4 +125,24 @@ function calculateGrossValue(values: number[]): number | undefined {
   const [largest = 0, second = 0, ...others] = [...values].sort((a, b) => b - a);
   if (others.includes(largest - second)) return largest;
   return values.length === 2 && second < largest / 3 ? largest + second : undefined;
+}
+
+/** Finds values that give a printed total or card payment when a printed tax is added. */
+export function findTaxExclusiveValues(entries: ValuedEntry[]): number[] {
+  const taxes = entries.filter(({ role, value }) => role === 'tax' && value > 0);
+  return entries
+    .filter(({ role }) => isTotalRole(role) || role === 'card')
+    .flatMap((gross) => taxes.map((tax) => gross.value - tax.value));
+}
+
+/** Finds totals that a surcharge or tax and a larger total follow, even if one of them is misread. */
+export function findInterimTotals(entries: ValuedEntry[]): number[] {
+  return entries
+    .filter(({ role, value }, index) => {
+      const [charge, total] = entries.slice(index + 1, index + 3);
+      if (!isTotalRole(role) || !charge || !total || !isTotalRole(total.role)) return false;
+      const isCharge = charge.role === 'surcharge' || charge.role === 'tax';
+      return isCharge && total.value > value && total.value - value <= 2 * charge.value;
+    })
+    .map(({ value }) => value);
 }

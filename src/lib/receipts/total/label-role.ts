@@ -82,6 +82,9 @@ const LETTERS_BY_MISREAD: Record<string, string> = {
   7: 't',
   8: 'b',
 };
+// Look-alike characters in any position of a whole word, or in one position of a longer word.
+const MISREAD_TOTAL_PATTERN =
+  /\b[tif17][oa0u][tilf17][aoer4][li1]\b|t[o0]ta[i1](?!s)|[if17]otal|to[ilf]al/g;
 const correctableWords = splitTerms(CORRECTABLE_WORDS);
 const similarWords = new Set(splitTerms(SIMILAR_WORDS));
 
@@ -127,6 +130,7 @@ function qualifyTotal(text: string, role: LabelRole): LabelRole {
 function correctSpelling(label: string): string {
   return label
     .replace(/\b[a-z](?:[\s.][a-z]\b){2,}/g, (letters) => letters.replace(/[\s.]/g, ''))
+    .replace(MISREAD_TOTAL_PATTERN, 'total')
     .replace(/(?<=[a-z])\d(?=[a-z])/g, (digit) => LETTERS_BY_MISREAD[digit] ?? digit)
     .replace(/\b([a-z]+)\s(?=([a-z]+))/g, (match, word: string, nextWord: string) =>
       correctableWords.includes(word + nextWord) ? word : match,

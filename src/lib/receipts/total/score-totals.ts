@@ -1,6 +1,5 @@
 import type { Row } from '../layout/rows';
 import { calculateMedian, calculateWeightedSum } from '../statistics';
-import { isWithinOneEdit } from '../text/edit-distance';
 import {
   type AmountEntry,
   isUnlabelled,
@@ -14,15 +13,21 @@ import {
   calculateSplitPayment,
   calculateTaxTableSums,
   findAdjustments,
-  findCashSequenceValues,
+  findCashSequences,
   findColumnSums,
+  findInterimTotals,
+  findTaxExclusiveValues,
 } from './arithmetic';
 import { isPaymentRole, isSumRole, isTotalRole, type LabelRole } from './label-role';
+import { isWithinOneEdit } from '../text/edit-distance';
 
 export interface TotalCandidate {
   value: number;
   score: number;
 }
+
+/** occurrences are the entries that print value; a derived value has none. */
+type Scorer = (value: number, occurrences: ValuedEntry[]) => number;
 
 const ROLE_SCORES: Partial<Record<LabelRole, number>> = {
   amountDue: 6.5,
@@ -39,110 +44,172 @@ const UNCERTAIN_FACTOR = 0.7;
 const TABLE_ROW_FACTOR = 0.5;
 const AFTER_PAYMENT_FACTOR = 0.7;
 
-const WEIGHTS = {
+const PRINT_WEIGHTS = {
   labelScore: 1,
   additionalRoleCount: 1,
   isRepeated: 0.75,
   isLargeText: 1,
   isLargestValue: 1,
-  isNetPayment: 4,
-  isSplitPayment: 1.5,
-  startsCashSequence: 2,
-  isAdjustmentResult: 2.5,
-  isAdjustedSubtotal: 1.5,
-  isColumnSum: 1.5,
-  isTaxTableSum: 1.5,
-  resemblesLabelledTotal: 1,
-  isSuperseded: -5,
+  isInTotalPosition: 2,
+  resemblesLabelledTotal: 0.75,
   isBelowItemPrices: -2.5,
   isOnlyAdjustment: -2,
   isUnprinted: -1,
 };
 
+const ARITHMETIC_WEIGHTS = {
+  isNetPayment: 4,
+  isSplitPayment: 1.5,
+  startsCashSequence: 2,
+  isTenderInCashSequence: -2,
+  isAdjustmentResult: 2.5,
+  isAdjustedSubtotal: 2,
+  replacesIllegibleTotal: 5,
+  isColumnSum: 1.5,
+  isTaxTableSum: 1.5,
+  isDerivedTwice: 2,
+  isSuperseded: -5,
+  excludesTax: -2,
+  startsWithMisreadSymbol: -5,
+};
+
 const MIN_LARGE_TEXT_HEIGHT = 1.3;
+const ROLES_ABOVE_TOTAL: LabelRole[] = ['subtotal', 'tax', 'rounding'];
+// Digits that a recognizer returns for "$", "£" and "€".
+const SYMBOL_MISREADS = ['3', '5', '6', '8'];
 
 /** Scores each printed or derived value by the evidence that it is the amount paid. */
 export function scoreTotals(allEntries: AmountEntry[], rows: Row[]): TotalCandidate[] {
   const entries = selectValuedEntries(allEntries);
-  const adjustments = findAdjustments(entries);
-  const netPayments = calculateNetPayments(entries);
-  const splitPayment = calculateSplitPayment(entries);
-  const cashSequenceValues = findCashSequenceValues(entries);
-  const adjustedSubtotal = calculateAdjustedSubtotal(entries);
-  const columnSums = [...findColumnSums(entries), calculateItemSum(entries)];
-  const taxTableSums = calculateTaxTableSums(entries);
-  if (
-    !hasSummary(allEntries) &&
-    !entries.some((entry) => isUnlabelled(entry) && columnSums.includes(entry.value))
-  )
-    return [];
-
-  const labelledTotals = entries.filter(({ role }) => isTotalRole(role));
-  const paymentRowIndex = findPaymentRowIndex(entries);
-  const medianPrice = calculateMedian(
-    entries.filter(({ role }) => role === 'item').map(({ value }) => value),
-  );
-  const largestValue = Math.max(
-    ...entries
-      .filter(({ role }) => role !== 'tender' && role !== 'change')
-      .map(({ value }) => value),
-  );
+  if (!hasSummary(entries)) return [];
+  const scorePrint = createPrintScorer(entries, rows);
+  const scoreArithmetic = createArithmeticScorer(entries, hasIllegibleTotal(allEntries));
   const values = new Set([
     ...entries.map(({ value }) => value),
-    ...netPayments,
-    adjustedSubtotal ?? 0,
+    ...calculateNetPayments(entries),
+    calculateAdjustedSubtotal(entries) ?? 0,
   ]);
-
   return [...values].map((value) => {
     const occurrences = entries.filter((entry) => entry.value === value);
-    const roles = new Set(
-      occurrences.map(({ role }) => role).filter((role) => role in ROLE_SCORES),
-    );
-    const score = calculateWeightedSum(WEIGHTS, {
+    return { value, score: scorePrint(value, occurrences) + scoreArithmetic(value, occurrences) };
+  });
+}
+
+/** Whether entries are more than a list of items, whose last rows the photo may have cut off. */
+function hasSummary(entries: ValuedEntry[]): boolean {
+  const columnSums = findColumnSums(entries);
+  return entries.some((entry, index) => {
+    const { role, value } = entry;
+    if (isSumRole(role) || isPaymentRole(role) || role === 'change' || role === 'tax') return true;
+    if (isUnlabelled(entry)) return entries.length === 1 || columnSums.includes(value);
+    return columnSums.includes(value) && entries[index + 1]?.value === value;
+  });
+}
+
+function hasIllegibleTotal(entries: AmountEntry[]): boolean {
+  const subtotalIndex = entries.findLastIndex(({ role }) => role === 'subtotal');
+  const totals = entries.slice(subtotalIndex + 1).filter(({ role }) => isTotalRole(role));
+  return totals.length > 0 && totals.every(({ values }) => values.length === 0);
+}
+
+/** Scores how a value is printed: its labels, size and position. */
+function createPrintScorer(entries: ValuedEntry[], rows: Row[]): Scorer {
+  const getValues = (hasRole: (role: LabelRole) => boolean): number[] =>
+    entries.filter(({ role }) => hasRole(role)).map(({ value }) => value);
+  const labelledTotals = getValues(isTotalRole);
+  const medianPrice = calculateMedian(getValues((role) => role === 'item'));
+  const largestValue = Math.max(...getValues((role) => role !== 'tender' && role !== 'change'));
+  const paymentRowIndex = findPaymentRowIndex(entries);
+  const positionalTotal = findTotalByPosition(entries);
+
+  return (value, occurrences) => {
+    const roles = [...new Set(occurrences.map(({ role }) => role))];
+    const scoredRoleCount = roles.filter((role) => role in ROLE_SCORES).length;
+    return calculateWeightedSum(PRINT_WEIGHTS, {
       labelScore: Math.max(0, ...occurrences.map((entry) => scoreLabel(entry, paymentRowIndex))),
-      additionalRoleCount: Math.max(0, roles.size - 1),
+      additionalRoleCount: Math.max(0, scoredRoleCount - 1),
       isRepeated: occurrences.length > 1,
       isLargeText: occurrences.some(
         ({ rowIndex }) => (rows[rowIndex]?.relativeHeight ?? 0) >= MIN_LARGE_TEXT_HEIGHT,
       ),
       isLargestValue: value === largestValue,
-      isNetPayment: netPayments.includes(value),
-      isSplitPayment: value === splitPayment,
-      startsCashSequence: cashSequenceValues.includes(value),
-      isAdjustmentResult: adjustments.some(({ result }) => result.value === value),
-      isAdjustedSubtotal: value === adjustedSubtotal,
-      isColumnSum: columnSums.includes(value),
-      isTaxTableSum: taxTableSums.includes(value),
+      isInTotalPosition: value === positionalTotal?.value,
       resemblesLabelledTotal:
-        !occurrences.some(({ role }) => isTotalRole(role)) &&
-        labelledTotals.some((total) => isWithinOneEdit(String(total.value), String(value))),
-      isSuperseded: adjustments.some(
-        ({ base, result }) =>
-          base.value === value &&
-          (isTotalRole(result.role) ||
-            netPayments.includes(result.value) ||
-            !isTotalRole(base.role)),
-      ),
+        !roles.includes('item') &&
+        !labelledTotals.includes(value) &&
+        labelledTotals.some((total) => isWithinOneEdit(String(total), String(value))),
       isBelowItemPrices: value < medianPrice,
-      isOnlyAdjustment:
-        occurrences.length > 0 &&
-        roles.size === 0 &&
-        occurrences.every(({ role }) => role !== 'item'),
+      isOnlyAdjustment: roles.length > 0 && scoredRoleCount === 0 && !roles.includes('item'),
       isUnprinted: occurrences.length === 0,
     });
-    return { value, score };
+  };
+}
+
+/** Scores how a value fits the receipt's sums. */
+function createArithmeticScorer(entries: ValuedEntry[], isTotalIllegible: boolean): Scorer {
+  const adjustments = findAdjustments(entries);
+  const netPayments = calculateNetPayments(entries);
+  const splitPayment = calculateSplitPayment(entries);
+  const cashSequences = findCashSequences(entries);
+  const adjustedSubtotal = calculateAdjustedSubtotal(entries);
+  const columnSums = [...findColumnSums(entries), calculateItemSum(entries)];
+  const taxTableSums = calculateTaxTableSums(entries);
+  const taxExclusiveValues = new Set(findTaxExclusiveValues(entries));
+  const misreadTotal = entries.find(
+    ({ role, value }) =>
+      isTotalRole(role) &&
+      SYMBOL_MISREADS.some((digit) => `${digit}${adjustedSubtotal}` === String(value)),
+  );
+  const billSums = [adjustedSubtotal, ...columnSums, ...taxTableSums];
+  const supersededValues = adjustments
+    .filter(
+      ({ base, result }) =>
+        !isTotalRole(base.role) ||
+        isTotalRole(result.role) ||
+        result.role === 'genericAmount' ||
+        netPayments.includes(result.value),
+    )
+    .map(({ base }) => base.value)
+    .concat(findInterimTotals(entries));
+
+  return (value, occurrences) =>
+    calculateWeightedSum(ARITHMETIC_WEIGHTS, {
+      isNetPayment: netPayments.includes(value),
+      isSplitPayment: value === splitPayment,
+      startsCashSequence: cashSequences.some(({ total }) => total === value),
+      isTenderInCashSequence: cashSequences.some(({ tender }) => tender === value),
+      isAdjustmentResult: adjustments.some(({ result }) => result.value === value),
+      isAdjustedSubtotal: value === adjustedSubtotal,
+      replacesIllegibleTotal:
+        (isTotalIllegible || misreadTotal !== undefined) && value === adjustedSubtotal,
+      isColumnSum: columnSums.includes(value),
+      isTaxTableSum: taxTableSums.includes(value),
+      isDerivedTwice: netPayments.includes(value) && billSums.includes(value),
+      isSuperseded: supersededValues.includes(value),
+      excludesTax: taxExclusiveValues.has(value),
+      startsWithMisreadSymbol: value === misreadTotal?.value && occurrences.length === 1,
+    });
+}
+
+/** Finds a total with an illegible label: the largest amount so far, below a tax or above a payment. */
+function findTotalByPosition(entries: ValuedEntry[]): ValuedEntry | undefined {
+  if (entries.length === 1) return entries[0];
+  return entries.find(({ role, value }, index) => {
+    const previous = entries[index - 1];
+    if (role !== 'item' || !previous) return false;
+    const isAtBoundary =
+      ROLES_ABOVE_TOTAL.includes(previous.role) ||
+      isPaymentRole(entries[index + 1]?.role ?? 'item');
+    return isAtBoundary && entries.slice(0, index).every((entry) => entry.value <= value);
   });
 }
 
-function hasSummary(entries: AmountEntry[]): boolean {
-  return entries.some(({ role }) => isSumRole(role) || isPaymentRole(role) || role === 'change');
-}
-
-/** Returns the row of the first payment below a total, or Infinity when there is none. */
+/** Returns the row of the first payment below a sum, or Infinity when there is none. */
 function findPaymentRowIndex(entries: ValuedEntry[]): number {
-  const totalRowIndex = entries.find(({ role }) => isTotalRole(role))?.rowIndex ?? Infinity;
+  const sumRowIndex =
+    entries.find(({ role }) => isTotalRole(role) || role === 'genericAmount')?.rowIndex ?? Infinity;
   const payment = entries.find(
-    ({ role, rowIndex }) => rowIndex > totalRowIndex && (isPaymentRole(role) || role === 'change'),
+    ({ role, rowIndex }) => rowIndex > sumRowIndex && (isPaymentRole(role) || role === 'change'),
   );
   return payment?.rowIndex ?? Infinity;
 }

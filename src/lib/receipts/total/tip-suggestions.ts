@@ -1,8 +1,8 @@
+import type { AmountEntry } from './amount-entries';
+import { isSumRole, isTotalRole } from './label-role';
 import type { Row } from '../layout/rows';
 import { compileTerms } from '../text/term-pattern';
 import { TIP_SUGGESTION_TERMS } from '../vocabulary/adjustment-terms';
-import type { AmountEntry } from './amount-entries';
-import { isSumRole, isTotalRole } from './label-role';
 
 const HEADER_PATTERN = compileTerms(TIP_SUGGESTION_TERMS);
 const TIP_RATE_PATTERN = /(?<![\d.,])(1[0258]|2[0-5]|30)(?:\.0+)?\s?%/;
@@ -23,7 +23,16 @@ export function removeTipSuggestions(entries: AmountEntry[], rows: Row[]): Amoun
       : undefined,
   );
 
+  // A real tip and the total that includes it are on separate rows.
+  const combinedRowIndexes = entries
+    .filter(({ role, rowIndex }, index) => {
+      const previous = entries[index - 1];
+      return isTotalRole(role) && previous?.rowIndex === rowIndex && /tip/.test(previous.label);
+    })
+    .map(({ rowIndex }) => rowIndex);
+
   return entries.filter(({ rowIndex, role }) => {
+    if (combinedRowIndexes.includes(rowIndex)) return false;
     const rate = rates[rowIndex];
     if (rate === undefined)
       return isTotalRole(role) || !HEADER_PATTERN.test(rows[rowIndex]?.text ?? '');

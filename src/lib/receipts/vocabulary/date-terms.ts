@@ -17,11 +17,12 @@ export const MONTH_NAMES = [
 // The syntax of the lists below is described at compileTerms.
 
 export const PURCHASE_DATE_TERMS = `date*, dt, datum, fecha, data, dato, paiva*, pvm, tarikh,
-  tanggal, tgl, issued, ordered, paid, closed, exit, departure, check out, ausfahrt, sortie, salida`;
+  tanggal, tgl, issued, ordered, paid, closed, exit, departure, check out, ausfahrt, sortie,
+  salida`;
 
 /** Introduces a deadline, or the start of a stay or a membership. */
-export const OTHER_DATE_TERMS = `exp, expir*, valid*, until, thru, through, before, return, exchange,
-  refund, ends, redeem, enter by, use by, due, since, dob, birth, next, warranty, arrival, check in,
-  entry, gultig, bis, umtausch, einfahrt, anreise, jusqu*, valable, avant, entree, hasta, caduc*,
-  vence, vencim, entrada, ate, entro, scadenza, fino al, geldig, ruilen, wazn*, platnost, giltig,
-  gyldig, oppet kop, voimassa, hingga, sampai, berlaku, tamat`;
+export const OTHER_DATE_TERMS = `exp, expir*, valid*, until, thru, through, before, return,
+  exchange, refund, ends, redeem, enter by, use by, due, since, dob, birth, next, warranty,
+  arrival, check in, entry, gultig, bis, umtausch, einfahrt, anreise, jusqu*, valable, avant,
+  entree, hasta, caduc*, vence, vencim, entrada, ate, entro, scadenza, fino al, geldig, ruilen,
+  wazn*, platnost, giltig, gyldig, oppet kop, voimassa, hingga, sampai, berlaku, tamat`;

@@ -18,22 +18,23 @@ export const AMOUNT_DUE_TERMS = {
 };
 
 export const TOTAL_TERMS = {
-  english: '*total*, tot, ttl, tl',
+  english: '*total*, ^tot, ttl, ^tl$',
   german: '*summe, summe eur, gesamt',
   dutch: 'totaal',
   polish: 'suma, suma pln, razem',
   czech: 'celkem, celkova, celkom, spolu, soucet',
-  nordic: 'summa, sum, i alt, yhteensa, yht, samtals',
+  nordic: 'summa, ^sum, i alt, yhteensa, yht, samtals',
   malay: 'jumlah, jml',
   other: 'osszesen, ukupno, skupaj, toplam, kokku, kopa, is viso, tong cong',
 };
 
 /** Often labels the total, but also column headers, card slips and order types. */
 export const GENERIC_AMOUNT_TERMS = {
-  english: `amount, amt, balance, bal, sale, sales, fuel sale, purchase, gross, fare, parking fee,
-    dine in, eat in, take out, take away, carry out, to go, drive thru, for here`,
-  german: 'betrag, brutto, parkgebuhr, fahrpreis',
-  french: 'montant, ttc, somme',
+  english: `amount, amt, balance, bal, ^sale$, ^sales$, ^price$, fuel sale, sale amt, purchase,
+    gross, fare, parking fee, dine in, eat in, take out, take away, carry out, to go, drive thru,
+    for here`,
+  german: 'betrag, brutto, parkgebuhr, fahrpreis, ^preis$',
+  french: 'montant, ttc, somme, ^prix$',
   iberian: 'importe, import, valor, montante, monto',
   italian: 'importo',
   dutch: 'bedrag',
@@ -45,7 +46,7 @@ export const GENERIC_AMOUNT_TERMS = {
 };
 
 export const SUBTOTAL_TERMS = {
-  english: 'sub tot, sub ttl, sub tl, sub, sbtl, =s total, item total, items total, merchandise',
+  english: 'sub tot, sub ttl, sub tl, ^sub$, sbtl, =s total, item total, items total, merchandise',
   german: 'zwischensumme, zw summe, zwischentotal',
   french: 'sous total',
   italian: 'parziale',
@@ -56,15 +57,16 @@ export const SUBTOTAL_TERMS = {
 };
 
 /** An amount before tax. */
-export const NET_TERMS = `net, netto*, neto, ht, htva, hors taxe, base, imponibl, imponibile,
-  taxable, vatable, incidencia, liquido, zaklad, sprzed, veroton, dpp, osnovica`;
+export const NET_TERMS = `net, netto*, neto, ht, total ht, htva, hors taxe, base, imponibl,
+  imponibile, taxable, vatable, incidencia, liquido, zaklad, sprzed, veroton, dpp, osnovica`;
 
 /** Next to a total term, limits it to a part of the order. */
-export const SECTION_TERMS = `food, drink*, beverage, bev, liquor, wine, beer, bar, grocery, seat,
-  guest, supplies, dept, gross`;
+export const SECTION_TERMS = `food*, bar total, drink*, beverage, bev, liquor, wine, beer, bar,
+  grocery, seat, guest, supplies, dept, gross`;
 
-export const INCLUSIVE_TERMS = `inc, *incl*, *inkl*, inc gst, inc vat, inc tax, with, w tax, after,
-  ttc, tvac, mit, avec, con, com, c iva, met, med, vcetne, vc, s dph, termasuk, setelah, compris`;
+export const INCLUSIVE_TERMS = `inc, *incl*, *inkl*, inc gst, inc vat, inc tax, with, *w tax,
+  *after*, ttc, tvac, mit, avec, con, com, c iva, met, med, vcetne, vc, s dph, termasuk, setelah,
+  compris`;
 
 export const EXCLUSIVE_TERMS = `ex, *excl*, *exkl*, *ekskl*, before, pre tax, without, w o, ohne,
   sans, sin, sem, s iva, senza, zonder, bez, utan, uten, uden, sebelum`;
@@ -76,9 +78,10 @@ export const COUNT_TERMS = `*item*, itm*, *qty*, quantit, number, count, pcs, un
 
 /** Amounts that are not part of the purchase. */
 export const UNRELATED_TERMS = `points, point, pts, reward, loyalty, remaining, card bal, new bal,
-  prev bal, previous, beg bal, end bal, ending bal, opening bal, closing bal, available, account bal,
-  year to date, ytd, this year, qualifying, eligible, fsa, win, chance, exchange rate, punkte,
-  guthaben, solde, cagnotte, fidelite, puntos, pontos, acumul, punti, punten, poin, poang`;
+  prev bal, previous, beg bal, end bal, ending bal, opening bal, closing bal, available,
+  account bal, year to date, spend, per person, per guest, par couvert, pro person, por persona,
+  ytd, this year, qualifying, eligible, fsa, win, chance, exchange rate, punkte, guthaben, solde,
+  cagnotte, fidelite, puntos, pontos, acumul, punti, punten, poin, poang`;
 
 /** Words that are recognized with one wrong, missing or extra letter. */
 export const CORRECTABLE_WORDS = `total, subtotal, grandtotal, amount, balance, change, rounding,

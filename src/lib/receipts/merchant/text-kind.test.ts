@@ -1,0 +1,17 @@
+import { classifyText } from './text-kind';
+
+test.each([
+  ['daily grind', 'name'],
+  ["bill's fish camp", 'name'],
+  ['london road', 'location'],
+  ['418 harbor blvd', 'address'],
+  ['monterey, ca 93940', 'address'],
+  ['oxford ox1 4ap', 'address'],
+  ['(718) 555-0101', 'contact'],
+  ['tax invoice', 'document'],
+  ['join us for brunch', 'message'],
+  ['bread 3.10', 'price'],
+  ['3180303', 'noise'],
+])('%j is of kind %s', (text, expectedKind) => {
+  expect(classifyText(text)).toBe(expectedKind);
+});
