@@ -1,0 +1,1 @@
+export { TagEditorScreen as default } from '@/features/tags/tag-editor-screen';
