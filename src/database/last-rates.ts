@@ -39,3 +39,7 @@ export async function refreshLastRate(database: Database, currency: string): Pro
     .executeTakeFirst();
   if (latestTransaction) await setLastRate(database, currency, latestTransaction.rateToBase);
 }
+
+export async function clearLastRates(database: Database): Promise<void> {
+  await database.deleteFrom('lastRates').execute();
+}

@@ -12,6 +12,7 @@ import { TabHeader } from '@/components/tab-header';
 import { Text } from '@/components/text';
 import { AppLockRow } from '@/features/app-lock/app-lock-row';
 import { BackupPanel } from '@/features/backup/backup-panel';
+import { BaseCurrencyRow } from '@/features/base-currency/base-currency-row';
 
 import { ManagerLinks } from './manager-links';
 import { NotificationPermissionBanner, NotificationsRow } from './notification-settings';
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
         <BackupPanel />
         <ManagerLinks />
         <RowGroup>
+          <BaseCurrencyRow />
           <ThemeRow />
           <WeekStartRow />
           <NotificationsRow />

@@ -1,0 +1,1 @@
+export { BaseCurrencyScreen as default } from '@/features/base-currency/base-currency-screen';
