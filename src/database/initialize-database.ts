@@ -15,11 +15,14 @@ const CONNECTION_PRAGMAS = [
 ];
 
 /** Configures connection and applies pending migrations. Closes connection on failure. */
-export async function initializeDatabase(connection: SqliteConnection): Promise<Database> {
+export async function initializeDatabase(
+  connection: SqliteConnection,
+  targetVersion?: number,
+): Promise<Database> {
   try {
     for (const pragma of CONNECTION_PRAGMAS) await connection.executeQuery(pragma);
     const database = new Kysely<DatabaseSchema>({ dialect: createSqliteDialect(connection) });
-    await migrateDatabase(database);
+    await migrateDatabase(database, targetVersion);
     return database;
   } catch (error) {
     await connection.close();

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { createChangeTriggers } from './change-tracking';
 import { type Database, runAtomically } from './database';
 import { migrations } from './migrations';
 
@@ -17,15 +18,16 @@ export async function getSchemaVersion(database: Database): Promise<number> {
   return rows[0]?.user_version ?? 0;
 }
 
-/** Applies every pending migration, or none of them. */
-export function migrateDatabase(database: Database): Promise<void> {
+/** Applies every pending migration up to targetVersion, or none of them. */
+export function migrateDatabase(database: Database, targetVersion = SCHEMA_VERSION): Promise<void> {
   return runAtomically(database, async (database) => {
     const schemaVersion = await getSchemaVersion(database);
     if (schemaVersion > SCHEMA_VERSION) throw new NewerSchemaError(schemaVersion);
-    if (schemaVersion === SCHEMA_VERSION) return;
-    for (const statement of migrations.slice(schemaVersion).flat()) {
+    if (schemaVersion >= targetVersion) return;
+    for (const statement of migrations.slice(schemaVersion, targetVersion).flat()) {
       await sql.raw(statement).execute(database);
     }
-    await sql`PRAGMA user_version = ${sql.lit(SCHEMA_VERSION)}`.execute(database);
+    if (targetVersion === SCHEMA_VERSION) await createChangeTriggers(database);
+    await sql`PRAGMA user_version = ${sql.lit(targetVersion)}`.execute(database);
   });
 }
