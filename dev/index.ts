@@ -7,14 +7,17 @@ import { createBrowserHost } from './browser/browser-host';
 import { createFakeBackupStore } from './fakes/fake-backup-store';
 import { createFakeReceiptReader } from './fakes/fake-receipt-reader';
 import { createPhoneHost } from './phone/phone-host';
-import { openScenarioDatabase } from './scenario-database';
+import { createScenarioDatabaseServices } from './scenario-database';
 
 const { scenario, deviceServices } =
   Platform.OS === 'web' ? createBrowserHost() : createPhoneHost();
 
+const backupStore = createFakeBackupStore(deviceServices.fileStorage, scenario.cloud);
+backupStore.provider = scenario.provider;
+
 registerApp({
   ...deviceServices,
-  openDatabase: () => openScenarioDatabase(scenario),
+  ...createScenarioDatabaseServices(scenario),
   receiptReader: createFakeReceiptReader(deviceServices.getRegion, scenario.receipt),
-  backupStore: createFakeBackupStore(deviceServices.fileStorage, scenario.cloud),
+  backupStore,
 });

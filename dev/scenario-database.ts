@@ -3,6 +3,7 @@ import { SCHEMA_VERSION } from '@/database/migrate-database';
 import { findSettings } from '@/database/settings';
 import type { SqliteConnection } from '@/database/sqlite-connection';
 import { openSqliteConnection } from '@/platform/sqlite';
+import type { DatabaseServices } from '@/services/database-services';
 
 import { interceptQueries, isDataRead, isDataWrite, rejectQueries } from './fakes/query-faults';
 import { seedDatabase } from './sample-data/seed-database';
@@ -10,11 +11,24 @@ import type { Scenario } from './scenario';
 
 const SLOW_QUERY_DELAY_MS = 2000;
 
-export function getScenarioDatabaseName(scenario: Scenario): string {
+export function createScenarioDatabaseServices(scenario: Scenario): DatabaseServices {
+  return {
+    openDatabase: () => openScenarioDatabase(scenario),
+    openMemoryDatabase: () => openSqliteConnection(':memory:'),
+
+    // A scenario only simulates an unreadable database, so there is no file to keep.
+    async replaceDatabase(writeReplacement) {
+      await writeReplacement(await openSqliteConnection(getScenarioDatabaseName(scenario)));
+      scenario.database = 'working';
+    },
+  };
+}
+
+function getScenarioDatabaseName(scenario: Scenario): string {
   return `${scenario.data}.db`;
 }
 
-export async function openScenarioDatabase(scenario: Scenario): Promise<SqliteConnection> {
+async function openScenarioDatabase(scenario: Scenario): Promise<SqliteConnection> {
   switch (scenario.database) {
     case 'working':
       return openSeededConnection(scenario);

@@ -11,6 +11,7 @@ export const SCENARIO_OPTIONS = {
   database: ['working', 'open-fails', 'newer-schema', 'reads-fail', 'writes-fail', 'slow'],
   receipt: RECEIPT_SCENARIOS,
   cloud: CLOUD_SCENARIOS,
+  provider: ['google-drive', 'icloud'],
   /** Browser only: a phone uses its own lock screen. */
   authentication: AUTHENTICATION_SCENARIOS,
   /** Browser only: a phone uses the system's permission. */

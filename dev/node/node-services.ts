@@ -1,4 +1,8 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { createRegion } from '@/lib/region/region';
+import { createDatabaseServices, DATABASE_DIRECTORY } from '@/services/database-services';
 import type { Services } from '@/services/services';
 
 import { nodeCryptography } from './node-cryptography';
@@ -15,8 +19,13 @@ const REGION = createRegion({ locale: 'en-IE', currency: 'EUR', weekStart: 1 });
 /** One install for tests and benchmarks, with its database and files under directory. */
 export function createNodeServices(directory: string): Services {
   const fileStorage = createNodeFileStorage(directory);
+  const databaseDirectory = join(directory, DATABASE_DIRECTORY);
+  mkdirSync(databaseDirectory, { recursive: true });
+
   return {
-    openDatabase: async () => openNodeSqliteConnection(`${directory}/tallyslip.db`),
+    ...createDatabaseServices(fileStorage, async (name) =>
+      openNodeSqliteConnection(name === ':memory:' ? name : join(databaseDirectory, name)),
+    ),
     getRegion: () => REGION,
     fileStorage,
     fileSharing: { pickFile: async () => null, shareFile: async () => {} },

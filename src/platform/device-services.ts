@@ -1,3 +1,4 @@
+import type { DatabaseServices } from '@/services/database-services';
 import type { Services } from '@/services/services';
 
 import { deviceAuthentication } from './device-authentication';
@@ -10,7 +11,10 @@ import { deviceSecureStorage } from './device-secure-storage';
 import { NativeDatePicker } from './native-date-picker';
 
 /** The services that a phone provides to the production and development entries alike. */
-export type DeviceServices = Omit<Services, 'openDatabase' | 'receiptReader' | 'backupStore'>;
+export type DeviceServices = Omit<
+  Services,
+  keyof DatabaseServices | 'receiptReader' | 'backupStore'
+>;
 
 export function createDeviceServices(): DeviceServices {
   return {

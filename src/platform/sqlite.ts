@@ -2,8 +2,6 @@ import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
 
 import type { SqliteConnection } from '@/database/sqlite-connection';
 
-export const DATABASE_NAME = 'tallyslip.db';
-
 export async function openSqliteConnection(databaseName: string): Promise<SqliteConnection> {
   // By default expo-sqlite shares one connection between callers, whose transactions would mix.
   const sqlite = await openDatabaseAsync(databaseName, { useNewConnection: true });

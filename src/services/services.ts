@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
 
-import type { SqliteConnection } from '@/database/sqlite-connection';
 import type { Region } from '@/lib/region/region';
 
 import type { BackupStore } from './backup-store';
 import type { Cryptography } from './cryptography';
+import type { DatabaseServices } from './database-services';
 import type { DatePickerProps } from './date-picker';
 import type { DeviceAuthentication } from './device-authentication';
 import type { FileSharing } from './file-sharing';
@@ -14,9 +14,7 @@ import type { ReceiptReader } from './receipt-reader';
 import type { SecureStorage } from './secure-storage';
 
 /** Everything that depends on the device. Each entry point passes one to registerApp. */
-export interface Services {
-  /** A function, so that the recovery screen still has the other services when it rejects. */
-  openDatabase: () => Promise<SqliteConnection>;
+export interface Services extends DatabaseServices {
   getRegion: () => Region;
   fileStorage: FileStorage;
   fileSharing: FileSharing;

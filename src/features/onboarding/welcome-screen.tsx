@@ -56,6 +56,11 @@ export function WelcomeScreen(): ReactNode {
           label="Get started"
           onPress={() => router.navigate({ pathname: '/welcome/alerts', params: { currency } })}
         />
+        <Button
+          label="Restore from a backup"
+          variant="text"
+          onPress={() => router.navigate('/welcome/restore')}
+        />
       </ActionBar>
       {isCurrencySheetOpen && (
         <CurrencySheet

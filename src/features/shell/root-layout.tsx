@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { findSettings } from '@/database/settings';
-import { DatabaseContext } from '@/features/data/database-context';
+import { BackupRunProvider } from '@/features/backup/backup-run-provider';
+import { DatabaseContext, useDatabase } from '@/features/data/database-context';
 import { QueryProvider } from '@/features/data/query-provider';
 import { SettingsContext } from '@/features/data/settings-context';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
+import { RestoreProvider } from '@/features/restore/restore-provider';
 import { RegionProvider } from '@/services/region-provider';
 import { TodayProvider } from '@/services/today-provider';
 import { useAppFonts } from '@/theme/use-app-fonts';
@@ -26,7 +28,7 @@ export function RootLayout(): ReactNode {
         <TodayProvider>
           {startup.status === 'open' ? (
             <DatabaseContext value={startup.database}>
-              <SettingsLoader onRetry={startup.reopenDatabase} />
+              <SettingsLoader reopenDatabase={startup.reopenDatabase} />
             </DatabaseContext>
           ) : (
             <DatabaseErrorScreen error={startup.error} onRetry={startup.reopenDatabase} />
@@ -37,15 +39,20 @@ export function RootLayout(): ReactNode {
   );
 }
 
-function SettingsLoader({ onRetry }: { onRetry: () => void }): ReactNode {
+function SettingsLoader({ reopenDatabase }: { reopenDatabase: () => void }): ReactNode {
+  const database = useDatabase();
   const { data: settings, error } = useDatabaseQuery(['settings'], findSettings);
   if (settings === undefined)
-    return error && <DatabaseErrorScreen error={error} onRetry={onRetry} />;
+    return error && <DatabaseErrorScreen error={error} onRetry={reopenDatabase} />;
 
   return (
     <SettingsContext value={settings}>
       <AppFrame theme={settings?.theme}>
-        <RootNavigator isOnboarded={settings !== null} />
+        <RestoreProvider database={database} reopenDatabase={reopenDatabase}>
+          <BackupRunProvider>
+            <RootNavigator isOnboarded={settings !== null} />
+          </BackupRunProvider>
+        </RestoreProvider>
       </AppFrame>
     </SettingsContext>
   );

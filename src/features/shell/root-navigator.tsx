@@ -20,6 +20,7 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }): ReactN
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="welcome/index" />
           <Stack.Screen name="welcome/alerts" />
+          <Stack.Screen name="welcome/restore" />
         </Stack.Protected>
       </Stack>
     </NavigationThemeProvider>

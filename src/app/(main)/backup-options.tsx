@@ -1,0 +1,1 @@
+export { BackupOptionsScreen as default } from '@/features/backup/backup-options-screen';
