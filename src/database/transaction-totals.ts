@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import type { LocalDate } from '@/lib/dates/local-date';
+
 import type { Database } from './database';
 import { filterTransactions, type TransactionFilter } from './transaction-filter';
 
@@ -18,4 +20,43 @@ export async function getTotals(database: Database, filter: TransactionFilter): 
     .select([INCOME_SUM.as('incomeMinor'), EXPENSE_SUM.as('expenseMinor')])
     .executeTakeFirstOrThrow();
   return { incomeMinor, expenseMinor, balanceMinor: incomeMinor - expenseMinor };
+}
+
+export interface ListSummary extends Totals {
+  /** Includes archived transactions. */
+  transactionCount: number;
+  archivedCount: number;
+}
+
+/** Returns the totals and row counts of filter from one scan. */
+export async function getListSummary(
+  database: Database,
+  filter: TransactionFilter,
+): Promise<ListSummary> {
+  const row = await filterTransactions(database, filter)
+    .select([
+      INCOME_SUM.as('incomeMinor'),
+      EXPENSE_SUM.as('expenseMinor'),
+      sql<number>`count(*)`.as('transactionCount'),
+      sql<number>`count(*) FILTER (WHERE archived)`.as('archivedCount'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { ...row, balanceMinor: row.incomeMinor - row.expenseMinor };
+}
+
+/** Maps a date to its income minus expenses, in base-currency minor units. */
+export type DayBalances = Record<LocalDate, number>;
+
+/** Returns the balance of each of dates that has a match. dates replaces filter.range. */
+export async function getDayBalances(
+  database: Database,
+  filter: TransactionFilter,
+  dates: readonly LocalDate[],
+): Promise<DayBalances> {
+  const rows = await filterTransactions(database, { ...filter, range: undefined })
+    .where('localDate', 'in', dates)
+    .select(['localDate', sql<number>`${INCOME_SUM} - ${EXPENSE_SUM}`.as('balanceMinor')])
+    .groupBy('localDate')
+    .execute();
+  return Object.fromEntries(rows.map((row) => [row.localDate, row.balanceMinor]));
 }

@@ -49,14 +49,19 @@ export const transactionsMigration = [
     updatedAt TEXT NOT NULL,
     FOREIGN KEY (categoryId, type) REFERENCES categories (id, type) ON UPDATE CASCADE
   ) STRICT`,
-  `CREATE INDEX transactionsByDate ON transactions (localDate, occurredAt)`,
+  // The first two columns order lists. The others let a search test each row without the table.
+  `CREATE INDEX transactionsByDate ON transactions (
+    localDate, occurredAt, normalizedNote, type, baseAmountMinor, archived, categoryId, amountMinor,
+    currency
+  )`,
   // Covers every sum over a date range, so that totals never read the table.
   `CREATE INDEX transactionAmountsByDate
     ON transactions (localDate, type, categoryId, archived, baseAmountMinor)`,
   `CREATE INDEX transactionsByInstant ON transactions (unixepoch(occurredAt))`,
   `CREATE INDEX transactionsByCurrency ON transactions (currency, unixepoch(occurredAt))`,
-  `CREATE INDEX transactionsByNote ON transactions (normalizedNote, type, occurredAt)
-    WHERE normalizedNote IS NOT NULL`,
+  // Also covers the totals of a search that matches no category, at half transactionsByDate's size.
+  `CREATE INDEX transactionsByNote
+    ON transactions (normalizedNote, type, occurredAt, baseAmountMinor, archived)`,
   `CREATE UNIQUE INDEX transactionsByReceiptImage ON transactions (receiptImagePath)
     WHERE receiptImagePath IS NOT NULL`,
 
