@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CategoryTile } from '@/components/category-tile';
 import { Icon } from '@/components/icon';
@@ -12,6 +12,11 @@ import type { Transaction } from '@/database/transaction-queries';
 import { useSettings } from '@/features/data/settings-context';
 
 import { useSignedAmountFormatter } from './use-signed-amount-formatter';
+
+// The screen gutters, the row's padding and the category tile.
+const RESERVED_WIDTH = 124;
+// An upper bound of the mean character width in an amount, at a font scale of 1.
+const AMOUNT_CHARACTER_WIDTH = 9.6;
 
 interface TransactionRowProps extends Pick<
   ListRowProps,
@@ -27,6 +32,7 @@ export const TransactionRow = memo(function TransactionRow({
 }: TransactionRowProps): ReactNode {
   const { baseCurrency } = useSettings();
   const formatSignedAmount = useSignedAmountFormatter();
+  const { width } = useWindowDimensions();
   const { type, note, categoryName, tagNames } = transaction;
   const amountText = formatSignedAmount(transaction);
   const baseAmountText =
@@ -37,6 +43,12 @@ export const TransactionRow = memo(function TransactionRow({
           amountMinor: transaction.baseAmountMinor,
           currency: baseCurrency,
         });
+  // With large text, a long amount stops growing before it would break across lines.
+  const amountLength = Math.max(amountText.length, baseAmountText?.length ?? 0);
+  const maxAmountScale = Math.max(
+    (width - RESERVED_WIDTH) / (amountLength * AMOUNT_CHARACTER_WIDTH),
+    1,
+  );
 
   const labelParts = [
     note,
@@ -63,11 +75,17 @@ export const TransactionRow = memo(function TransactionRow({
             variant="emphasis"
             color={type === 'income' ? 'success-content' : 'content'}
             isTabular
+            maxFontSizeMultiplier={maxAmountScale}
           >
             {amountText}
           </Text>
           {baseAmountText && (
-            <Text variant="secondary" color="content-muted" isTabular>
+            <Text
+              variant="secondary"
+              color="content-muted"
+              isTabular
+              maxFontSizeMultiplier={maxAmountScale}
+            >
               {baseAmountText}
             </Text>
           )}
@@ -85,6 +103,7 @@ export const TransactionRow = memo(function TransactionRow({
 });
 
 function TransactionSummary({ transaction }: { transaction: Transaction }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const tagLabels = transaction.tagNames.map((name) => `#${name}`);
   return (
     <View className="flex-row items-center gap-1.5">
@@ -92,7 +111,12 @@ function TransactionSummary({ transaction }: { transaction: Transaction }): Reac
         className="h-2 w-2 rounded-full"
         style={{ backgroundColor: transaction.categoryColorHex }}
       />
-      <Text variant="secondary" color="content-muted" numberOfLines={1} className="shrink">
+      <Text
+        variant="secondary"
+        color="content-muted"
+        numberOfLines={fontScale > 1 ? 2 : 1}
+        className="shrink"
+      >
         {[transaction.categoryName, ...tagLabels].join('\u2002')}
       </Text>
       {transaction.receiptImagePath && <Icon icon={Paperclip} color="content-muted" size={14} />}

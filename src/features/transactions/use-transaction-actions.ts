@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useConfirmation } from '@/components/confirm-provider';
 import { useToast } from '@/components/toast-provider';
 import type { Transaction } from '@/database/transaction-queries';
@@ -13,6 +15,7 @@ export interface TransactionActions {
   requestDeletion: (transaction: Transaction) => Promise<void>;
 }
 
+/** Both functions keep their identity between renders, so memoized rows can take them as props. */
 export function useTransactionActions({
   onDeleted,
 }: { onDeleted?: () => void } = {}): TransactionActions {
@@ -36,7 +39,7 @@ export function useTransactionActions({
       }),
   });
 
-  const deletion = useOperation({
+  const { run: runDeletion } = useOperation({
     operation: deleteTransaction,
     errorMessage: "Couldn't delete this entry. Try again.",
     onSuccess: () => {
@@ -45,16 +48,19 @@ export function useTransactionActions({
     },
   });
 
-  async function requestDeletion(transaction: Transaction): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this entry?',
-      message:
-        "It leaves your totals, and this can't be undone. To hide it and keep it in your totals, archive it instead.",
-      confirmLabel: 'Delete entry',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.run(transaction.id);
-  }
+  const requestDeletion = useCallback(
+    async (transaction: Transaction) => {
+      const isConfirmed = await requestConfirmation({
+        title: 'Delete this entry?',
+        message:
+          "It leaves your totals, and this can't be undone. To hide it and keep it in your totals, archive it instead.",
+        confirmLabel: 'Delete entry',
+        isDestructive: true,
+      });
+      if (isConfirmed) runDeletion(transaction.id);
+    },
+    [requestConfirmation, runDeletion],
+  );
 
   return { toggleArchived: archiveToggle.run, requestDeletion };
 }

@@ -1,0 +1,1 @@
+export { TransactionsTabScreen as default } from '@/features/transaction-list/transaction-list-screen';

@@ -1,0 +1,1 @@
+export { PushedTransactionListScreen as default } from '@/features/transaction-list/transaction-list-screen';
