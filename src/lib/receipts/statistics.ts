@@ -4,7 +4,7 @@ export function calculateSum(values: readonly number[]): number {
 
 /** Returns the value at fraction (0 to 1) of the sorted values, or 0 when values is empty. */
 export function calculateQuantile(values: readonly number[], fraction: number): number {
-  const sortedValues = [...values].sort((a, b) => a - b);
+  const sortedValues = values.length > 1 ? new Float64Array(values).sort() : values;
   return sortedValues[Math.round((sortedValues.length - 1) * fraction)] ?? 0;
 }
 

@@ -24,7 +24,7 @@ export function createSlopeRange(maxSlope: number, step: number): number[] {
  * For each box and each of slopes, scores how well a row with that slope connects the
  * box to another on its left. boxes are in top-to-bottom order; slopes are from createSlopeRange.
  */
-export function scoreRowAlignment(boxes: TextBox[], slopes: number[]): Float32Array[] {
+export function scoreRowAlignment(boxes: TextBox[], slopes: number[]): number[][] {
   // Tilt inflates the height of wide boxes, so the lower quartile is nearer to the text height.
   const heights = boxes.map(({ height }) => height);
   const tolerance = ALIGNMENT_TOLERANCE * calculateQuantile(heights, 0.25);
@@ -32,7 +32,7 @@ export function scoreRowAlignment(boxes: TextBox[], slopes: number[]): Float32Ar
   const step = secondSlope - minSlope;
 
   return boxes.map((box, boxIndex) => {
-    const scores = new Float32Array(slopes.length);
+    const scores = new Array<number>(slopes.length).fill(0);
     const startIndex = Math.max(0, boxIndex - NEIGHBOR_COUNT);
     for (const neighbor of boxes.slice(startIndex, boxIndex + NEIGHBOR_COUNT)) {
       const distance = box.centerX - neighbor.centerX;
@@ -46,12 +46,7 @@ export function scoreRowAlignment(boxes: TextBox[], slopes: number[]): Float32Ar
 }
 
 /** Raises scores to a parabola that is weight at centerIndex and 0 at a distance of radius. */
-function applyKernel(
-  scores: Float32Array,
-  centerIndex: number,
-  radius: number,
-  weight: number,
-): void {
+function applyKernel(scores: number[], centerIndex: number, radius: number, weight: number): void {
   const endIndex = Math.min(scores.length - 1, centerIndex + radius);
   for (let index = Math.max(0, Math.ceil(centerIndex - radius)); index <= endIndex; index++) {
     const offset = (index - centerIndex) / radius;

@@ -42,6 +42,12 @@ test('measures the height of text, not of its tilted box', () => {
   expect(firstRow.relativeHeight).toBeCloseTo(1, 1);
 });
 
+test('leaves out text beside the receipt', () => {
+  const menuLine = { text: 'Pale Ale 6.50', x: 600, y: 196, width: 156, height: 24 };
+
+  expect(buildRowTexts([...lines, menuLine])).toEqual(expectedTexts);
+});
+
 test('leaves out separator lines', () => {
   expect(buildRowTexts(createLines('Café\n--------\nTotal | 2,00'))).toEqual([
     'cafe',

@@ -2,6 +2,7 @@ import { normalizeSearchText } from '@/lib/text/normalize-text';
 
 import type { RecognizedLine } from '../receipt-types';
 import { calculateMedian } from '../statistics';
+import { removeBackground } from './background';
 import { correctOrientation } from './orientation';
 import { NEIGHBOR_COUNT } from './row-alignment';
 import { correctSkew } from './skew';
@@ -38,7 +39,7 @@ const ALTERNATIVE_SLOPES = [-0.04, 0.04, -0.08, 0.08];
 export function buildRows(lines: readonly RecognizedLine[]): Row[] {
   const boxes = correctOrientation(createTextBoxes(lines));
   boxes.splice(HEADER_BOX_COUNT, Math.max(0, boxes.length - MAX_BOX_COUNT));
-  return createRows(correctWarp(correctSkew(boxes)));
+  return createRows(correctWarp(removeBackground(correctSkew(boxes))));
 }
 
 /** Regroups rows at nearby slopes, which pair labels with the amounts above or below. */

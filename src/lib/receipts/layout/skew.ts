@@ -55,21 +55,19 @@ function estimateSlopeMagnitude(boxes: TextBox[]): number {
 
 /** Returns the row slope that is perpendicular to the most frequent direction of the columns. */
 function estimateSlopeFromColumns(boxes: TextBox[]): number {
-  const voteCounts = new Map<number, number>();
+  const voteCounts = SLOPES.map(() => 0);
   forEachNeighborPair(boxes, (a, b) => {
     const distance = b.centerY - a.centerY;
     if (distance < Math.min(a.height, b.height) / 2) return;
     for (const offset of getColumnOffsets(a, b)) {
-      const bin = Math.round(offset / distance / SLOPE_STEP);
-      voteCounts.set(bin, (voteCounts.get(bin) ?? 0) + 1);
+      const index = Math.round((offset / distance + MAX_SLOPE) / SLOPE_STEP);
+      if (index >= 0 && index < SLOPES.length) voteCounts[index] = (voteCounts[index] ?? 0) + 1;
     }
   });
-  const countNearbyVotes = (slope: number): number =>
-    calculateSum(
-      VOTE_WINDOW.map((offset) => voteCounts.get(Math.round(slope / SLOPE_STEP) + offset) ?? 0),
-    );
+  const countNearbyVotes = (index: number): number =>
+    calculateSum(VOTE_WINDOW.map((offset) => voteCounts[index + offset] ?? 0));
   // The flatter slope wins a tie.
-  return findMaxBy(SLOPES, (slope) => countNearbyVotes(slope) - Math.abs(slope)) ?? 0;
+  return findMaxBy(SLOPES, (slope, index) => countNearbyVotes(index) - Math.abs(slope)) ?? 0;
 }
 
 /** Amounts are aligned on the right; other text is aligned on the left or centered. */

@@ -90,6 +90,7 @@ const similarWords = new Set(splitTerms(SIMILAR_WORDS));
 
 /** Classifies the normalized text that precedes an amount. */
 export function classifyLabel(label: string): LabelRole {
+  if (!/[a-z]/.test(label)) return 'item';
   const text = correctSpelling(label);
   const role = ROLE_PRECEDENCE.find((name) => PATTERNS[name].test(text)) ?? 'item';
   if (isTotalRole(role)) return qualifyTotal(text, role);

@@ -191,7 +191,7 @@ function createArithmeticScorer(entries: ValuedEntry[], isTotalIllegible: boolea
     });
 }
 
-/** Finds a total with an illegible label: the largest amount so far, below a tax or above a payment. */
+/** Finds a total with an illegible label: the maximum so far, below a tax or above a payment. */
 function findTotalByPosition(entries: ValuedEntry[]): ValuedEntry | undefined {
   if (entries.length === 1) return entries[0];
   return entries.find(({ role, value }, index) => {
