@@ -3,16 +3,38 @@ import type { LocalDate } from '@/lib/dates/local-date';
 
 import type { Database } from './database';
 
+/** The primary key of the alert log. */
+export interface AlertKey {
+  budgetId: string;
+  periodStart: LocalDate;
+  level: AlertLevel;
+}
+
 /** Logs an alert level for a budget's period. Returns false when it was already logged. */
-export async function logBudgetAlert(
-  database: Database,
-  alert: { budgetId: string; periodStart: LocalDate; level: AlertLevel },
-): Promise<boolean> {
+export async function logBudgetAlert(database: Database, key: AlertKey): Promise<boolean> {
   const insertedRow = await database
     .insertInto('budgetAlertLog')
-    .values({ ...alert, sentAt: new Date().toISOString() })
+    .values({ ...key, sentAt: new Date().toISOString() })
     .onConflict((conflict) => conflict.doNothing())
     .returning('level')
     .executeTakeFirst();
   return insertedRow !== undefined;
+}
+
+/** Also logs a level that was reached without a save, such as by an import or a lower limit. */
+export async function markAlertDismissed(database: Database, key: AlertKey): Promise<void> {
+  await database
+    .insertInto('budgetAlertLog')
+    .values({ ...key, sentAt: new Date().toISOString(), isDismissed: 1 })
+    .onConflict((conflict) => conflict.doUpdateSet({ isDismissed: 1 }))
+    .execute();
+}
+
+export async function isAlertDismissed(database: Database, key: AlertKey): Promise<boolean> {
+  const row = await database
+    .selectFrom('budgetAlertLog')
+    .select('isDismissed')
+    .where((builder) => builder.and(key))
+    .executeTakeFirst();
+  return Boolean(row?.isDismissed);
 }

@@ -1,12 +1,14 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
-import { BUDGET_PERIOD_UNITS, type BudgetPeriod } from '@/lib/budgets/budget-period';
+import { type BudgetPace, calculatePace } from '@/lib/budgets/budget-pace';
+import { type BudgetPeriod, getBudgetRange } from '@/lib/budgets/budget-period';
 import { type BudgetRevision, getLimitInForce } from '@/lib/budgets/budget-revisions';
-import type { BudgetUsage } from '@/lib/budgets/budget-usage';
+import { type BudgetUsage, compareUsageDescending } from '@/lib/budgets/budget-usage';
 import type { LocalDate } from '@/lib/dates/local-date';
-import { type DateRange, getPeriodRange, type Weekday } from '@/lib/dates/periods';
+import type { DateRange, Weekday } from '@/lib/dates/periods';
 
 import type { Database } from './database';
+import type { DatabaseSchema } from './schema';
 import { getTotals } from './transaction-totals';
 
 export interface Budget {
@@ -22,7 +24,7 @@ export interface Budget {
   revisions: BudgetRevision[];
 }
 
-export interface BudgetProgress extends BudgetUsage {
+export interface BudgetProgress extends BudgetUsage, BudgetPace {
   budget: Budget;
   range: DateRange;
 }
@@ -36,13 +38,12 @@ const REVISIONS_JSON = sql<string>`(
   FROM budgetRevisions WHERE budgetId = budgets.id
 )`;
 
-/** Returns every budget, including paused and ended ones, oldest first. */
-export async function listBudgets(database: Database): Promise<Budget[]> {
-  const rows = await database
-    .selectFrom('budgets')
+async function readBudgets(
+  query: SelectQueryBuilder<DatabaseSchema, 'budgets', object>,
+): Promise<Budget[]> {
+  const rows = await query
     .select(['id', 'name', 'period', 'thresholdPct', 'active', 'endedOn'])
     .select([CATEGORY_IDS_JSON.as('categoryIds'), REVISIONS_JSON.as('revisions')])
-    .orderBy('createdAt')
     .execute();
   return rows.map((row) => ({
     ...row,
@@ -52,6 +53,16 @@ export async function listBudgets(database: Database): Promise<Budget[]> {
   }));
 }
 
+/** Returns every budget, including paused and ended ones, oldest first. */
+export function listBudgets(database: Database): Promise<Budget[]> {
+  return readBudgets(database.selectFrom('budgets').orderBy('createdAt'));
+}
+
+export async function findBudget(database: Database, id: string): Promise<Budget | null> {
+  const [budget] = await readBudgets(database.selectFrom('budgets').where('id', '=', id));
+  return budget ?? null;
+}
+
 /** Returns the budget's spending and limit for the period that contains date. */
 export async function getBudgetProgress(
   database: Database,
@@ -59,12 +70,24 @@ export async function getBudgetProgress(
   date: LocalDate,
   weekStart: Weekday,
 ): Promise<BudgetProgress> {
-  const range = getPeriodRange(BUDGET_PERIOD_UNITS[budget.period], date, weekStart);
+  const range = getBudgetRange(budget.period, date, weekStart);
   const { expenseMinor } = await getTotals(database, { range, categoryIds: budget.categoryIds });
-  return {
-    budget,
-    range,
+  const usage = {
     spentMinor: expenseMinor,
     limitMinor: getLimitInForce(budget.revisions, range.start),
   };
+  return { budget, range, ...usage, ...calculatePace(usage, range, date) };
+}
+
+/** Returns the progress of every active budget, highest spent/limit first. */
+export async function listActiveBudgetProgress(
+  database: Database,
+  today: LocalDate,
+  weekStart: Weekday,
+): Promise<BudgetProgress[]> {
+  const activeBudgets = (await listBudgets(database)).filter((budget) => budget.active);
+  const progressList = await Promise.all(
+    activeBudgets.map((budget) => getBudgetProgress(database, budget, today, weekStart)),
+  );
+  return progressList.sort(compareUsageDescending);
 }

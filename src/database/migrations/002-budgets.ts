@@ -30,6 +30,7 @@ export const budgetsMigration = [
     periodStart TEXT NOT NULL,
     level TEXT NOT NULL CHECK (level IN ('threshold', 'exceeded')),
     sentAt TEXT NOT NULL,
+    isDismissed INTEGER NOT NULL DEFAULT 0 CHECK (isDismissed IN (0, 1)),
     PRIMARY KEY (budgetId, periodStart, level)
   ) STRICT, WITHOUT ROWID`,
 ];

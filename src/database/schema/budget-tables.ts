@@ -1,6 +1,7 @@
 import type { Generated } from 'kysely';
 
 import type { BudgetPeriod } from '@/lib/budgets/budget-period';
+import type { AlertLevel } from '@/lib/budgets/budget-usage';
 import type { LocalDate } from '@/lib/dates/local-date';
 
 import type { BooleanColumn, Timestamp } from './column-types';
@@ -11,7 +12,7 @@ export interface BudgetsTable {
   period: BudgetPeriod;
   thresholdPct: number;
   active: Generated<BooleanColumn>;
-  /** Set when a change of period replaced this budget; its history stops here. */
+  /** The last day of its history. Set when a change of period replaced this budget. */
   endedOn: LocalDate | null;
   createdAt: Timestamp;
 }
@@ -32,8 +33,10 @@ export interface BudgetCategoriesTable {
 export interface BudgetAlertLogTable {
   budgetId: string;
   periodStart: LocalDate;
-  level: 'threshold' | 'exceeded';
+  level: AlertLevel;
   sentAt: Timestamp;
+  /** True once the owner has dismissed the Dashboard banner for this level. */
+  isDismissed: Generated<BooleanColumn>;
 }
 
 export interface BudgetTables {

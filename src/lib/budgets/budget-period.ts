@@ -1,4 +1,5 @@
-import type { PeriodUnit } from '@/lib/dates/periods';
+import type { LocalDate } from '@/lib/dates/local-date';
+import { type DateRange, getPeriodRange, type PeriodUnit, type Weekday } from '@/lib/dates/periods';
 
 export const BUDGET_PERIODS = ['weekly', 'monthly', 'yearly'] as const;
 
@@ -9,3 +10,13 @@ export const BUDGET_PERIOD_UNITS: Record<BudgetPeriod, PeriodUnit> = {
   monthly: 'month',
   yearly: 'year',
 };
+
+/** Returns the period that contains date, or the one that is periodOffset periods after it. */
+export function getBudgetRange(
+  period: BudgetPeriod,
+  date: LocalDate,
+  weekStart: Weekday,
+  periodOffset = 0,
+): DateRange {
+  return getPeriodRange(BUDGET_PERIOD_UNITS[period], date, weekStart, periodOffset);
+}
