@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
+import { Rect, Svg } from 'react-native-svg';
 
 import { ANIMATION_DURATION_MS } from '@/theme/tokens';
 
+import { useMeasuredWidth } from './use-measured-width';
+
 const METER_HEIGHT = 8;
+
+const AnimatedRect = Animated.createAnimatedComponent(Rect);
 
 interface MeterProps {
   label: string;
@@ -16,8 +21,13 @@ interface MeterProps {
 }
 
 export function Meter({ label, valuePct, colorHex, markerPct }: MeterProps): ReactNode {
-  const transitionDuration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  const { width, onLayout } = useMeasuredWidth();
   const fillPct = Math.min(valuePct, 100);
+  const fillWidth = fillPct > 0 ? Math.max((width * fillPct) / 100, METER_HEIGHT) : 0;
+  const fillProps = useAnimatedProps(() => ({
+    width: withTiming(fillWidth, { duration: ANIMATION_DURATION_MS }),
+  }));
+
   return (
     <View
       accessible
@@ -28,20 +38,21 @@ export function Meter({ label, valuePct, colorHex, markerPct }: MeterProps): Rea
       // The native accessibility value must be an integer.
       aria-valuenow={Math.floor(fillPct)}
       aria-valuetext={`${Math.floor(valuePct)}%`}
+      onLayout={onLayout}
       className="justify-center rounded-full bg-surface-muted"
+      style={{ height: METER_HEIGHT }}
     >
-      <Animated.View
-        testID="meter-fill"
-        style={{
-          width: `${fillPct}%`,
-          minWidth: valuePct > 0 ? METER_HEIGHT : 0,
-          height: METER_HEIGHT,
-          borderRadius: METER_HEIGHT / 2,
-          backgroundColor: colorHex,
-          transitionProperty: 'width',
-          transitionDuration,
-        }}
-      />
+      <View className="pointer-events-none absolute">
+        <Svg width={width} height={METER_HEIGHT}>
+          <AnimatedRect
+            testID="meter-fill"
+            animatedProps={fillProps}
+            height={METER_HEIGHT}
+            rx={METER_HEIGHT / 2}
+            fill={colorHex}
+          />
+        </Svg>
+      </View>
       {markerPct !== undefined && (
         <View
           className="absolute -ml-px h-3.5 w-0.5 rounded-full bg-content"

@@ -12,7 +12,8 @@ interface PeriodStepperProps {
   unit: PeriodUnit;
   label: string;
   onStep: (periodOffset: -1 | 1) => void;
-  onLabelPress: () => void;
+  /** Makes the label a button. */
+  onLabelPress?: () => void;
 }
 
 export function PeriodStepper({
@@ -21,19 +22,27 @@ export function PeriodStepper({
   onStep,
   onLabelPress,
 }: PeriodStepperProps): ReactNode {
+  const labelText = (
+    <Text variant="heading" aria-live="polite" className="text-center">
+      {label}
+    </Text>
+  );
+
   return (
     <View className="-mx-3 flex-row items-center">
       <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => onStep(-1)} />
-      <Pressable
-        role="button"
-        accessibilityHint={`Chooses another ${unit}`}
-        onPress={() => onLabelPress()}
-        className="min-h-12 flex-1 justify-center active:opacity-60"
-      >
-        <Text variant="heading" aria-live="polite" className="text-center">
-          {label}
-        </Text>
-      </Pressable>
+      {onLabelPress ? (
+        <Pressable
+          role="button"
+          accessibilityHint={`Chooses another ${unit}`}
+          onPress={() => onLabelPress()}
+          className="min-h-12 flex-1 justify-center active:opacity-60"
+        >
+          {labelText}
+        </Pressable>
+      ) : (
+        <View className="flex-1">{labelText}</View>
+      )}
       <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => onStep(1)} />
     </View>
   );
