@@ -1,4 +1,4 @@
-import { logBudgetAlert } from '@/database/budget-alert-log';
+import { type AlertKey, logBudgetAlert } from '@/database/budget-alert-log';
 import { type BudgetProgress, getBudgetProgress, listBudgets } from '@/database/budget-queries';
 import type { Database } from '@/database/database';
 import type { TransactionInput } from '@/database/transactions';
@@ -40,15 +40,19 @@ async function logReachedLevels(
   database: Database,
   progress: BudgetProgress,
 ): Promise<AlertLevel | null> {
-  const { budget, range } = progress;
   let highestNewLevel: AlertLevel | null = null;
-  for (const level of getReachedAlertLevels(progress, budget.thresholdPct)) {
-    const isNew = await logBudgetAlert(database, {
-      budgetId: budget.id,
-      periodStart: range.start,
-      level,
-    });
-    if (isNew) highestNewLevel = level;
+  for (const key of listReachedAlertKeys(progress)) {
+    if (await logBudgetAlert(database, key)) highestNewLevel = key.level;
   }
   return highestNewLevel;
+}
+
+/** Returns the log keys of the levels that progress has reached, lowest first. */
+export function listReachedAlertKeys(progress: BudgetProgress): AlertKey[] {
+  const { budget, range } = progress;
+  return getReachedAlertLevels(progress, budget.thresholdPct).map((level) => ({
+    budgetId: budget.id,
+    periodStart: range.start,
+    level,
+  }));
 }

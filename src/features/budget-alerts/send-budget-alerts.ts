@@ -6,7 +6,7 @@ import type { BudgetAlert } from './record-budget-alerts';
 
 export function formatAlertTitle(alert: BudgetAlert): string {
   const { name } = alert.budget;
-  const subject = /budget$/i.test(name) ? name : `${name} budget`;
+  const subject = /budget\b/i.test(name) ? name : `${name} budget`;
   return alert.level === 'exceeded'
     ? `${subject} exceeded`
     : `${subject}: ${calculateUsagePct(alert)}% used`;

@@ -1,0 +1,1 @@
+export { BudgetHistoryScreen as default } from '@/features/budget-history/budget-history-screen';
