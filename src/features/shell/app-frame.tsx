@@ -9,18 +9,18 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ConfirmProvider } from '@/components/confirm-provider';
 import { OverlayBackground, OverlayStackProvider } from '@/components/overlay-stack';
 import { ToastProvider } from '@/components/toast-provider';
+import { AppLockGate } from '@/features/app-lock/app-lock-gate';
 import { ThemeProvider } from '@/theme/theme-provider';
 import { palettes } from '@/theme/tokens';
 import { type ThemePreference, usePreferredColorScheme } from '@/theme/use-preferred-color-scheme';
 
-/** Applies the theme and hosts the layers above every screen: sheets, then dialogs, then toasts. */
+/** Applies the theme and stacks the layers above every screen: sheets, dialogs, toasts, app lock. */
 export function AppFrame({
   theme = 'system',
   children,
 }: PropsWithChildren<{ theme?: ThemePreference }>): ReactNode {
   const colorScheme = usePreferredColorScheme(theme);
 
-  useEffect(() => hideSplashScreen(), []);
   useEffect(() => {
     // The native root view shows during screen transitions.
     void setBackgroundColorAsync(palettes[colorScheme].background);
@@ -32,13 +32,15 @@ export function AppFrame({
         <ThemeProvider colorScheme={colorScheme}>
           <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
           <OverlayStackProvider>
-            <ToastProvider>
-              <ConfirmProvider>
-                <BottomSheetModalProvider>
-                  <OverlayBackground>{children}</OverlayBackground>
-                </BottomSheetModalProvider>
-              </ConfirmProvider>
-            </ToastProvider>
+            <AppLockGate onReady={hideSplashScreen}>
+              <ToastProvider>
+                <ConfirmProvider>
+                  <BottomSheetModalProvider>
+                    <OverlayBackground>{children}</OverlayBackground>
+                  </BottomSheetModalProvider>
+                </ConfirmProvider>
+              </ToastProvider>
+            </AppLockGate>
           </OverlayStackProvider>
         </ThemeProvider>
       </KeyboardProvider>
