@@ -16,6 +16,9 @@ import {
 } from '@/features/budget-alerts/record-budget-alerts';
 import { sendBudgetAlerts } from '@/features/budget-alerts/send-budget-alerts';
 import type { OperationContext } from '@/features/data/operation-context';
+import { commitWithReceipt } from '@/features/receipts/receipt-files';
+
+type SaveContext = Pick<OperationContext, 'database' | 'fileStorage' | 'notifications'>;
 
 export interface SaveTransactionRequest {
   /** The transaction to update. Omitted for a new one. */
@@ -33,12 +36,22 @@ export interface SavedTransaction {
   pendingAlerts: BudgetAlert[];
 }
 
-/** Commits a transaction with its tags, last rate and alert log, then notifies. Returns its id. */
+/**
+ * Commits a transaction with its receipt image, tags, last rate and alert log, then notifies.
+ * Returns its id.
+ */
 export async function saveTransaction(
-  { database, notifications }: Pick<OperationContext, 'database' | 'notifications'>,
+  { database, fileStorage, notifications }: SaveContext,
   request: SaveTransactionRequest,
 ): Promise<string> {
-  const saved = await runAtomically(database, (database) => writeTransaction(database, request));
+  const previous = request.id ? await findTransaction(database, request.id) : null;
+  const receiptChange = {
+    previousFileName: previous?.receiptImagePath ?? null,
+    fileName: request.input.receiptImagePath,
+  };
+  const saved = await commitWithReceipt(fileStorage, receiptChange, () =>
+    runAtomically(database, (database) => writeTransaction(database, request)),
+  );
   await sendBudgetAlerts(notifications, saved.pendingAlerts);
   return saved.id;
 }
