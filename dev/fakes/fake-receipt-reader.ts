@@ -3,7 +3,14 @@ import type { RecognizedLine } from '@/lib/receipts/parse-receipt';
 import type { Region } from '@/lib/region/region';
 import { createReceiptReader, type ReceiptReader } from '@/services/receipt-reader';
 
-export const RECEIPT_SCENARIOS = ['readable', 'foreign', 'no-total', 'fails', 'slow'] as const;
+export const RECEIPT_SCENARIOS = [
+  'readable',
+  'ambiguous',
+  'foreign',
+  'no-total',
+  'fails',
+  'slow',
+] as const;
 
 type ReceiptScenario = (typeof RECEIPT_SCENARIOS)[number];
 
@@ -32,10 +39,20 @@ async function recognizeLines(scenario: ReceiptScenario): Promise<RecognizedLine
         'Sourdough 4.20',
         'Olive oil 9.95',
         'Tomatoes 3.15',
-        'Coffee beans 6.10',
+        'Coffee beans 8.70',
+        'SUBTOTAL 26.00',
+        'DISCOUNT -2.60',
         'TOTAL 23.40',
         'CASH 30.00',
         'CHANGE 6.60',
+      ]);
+    case 'ambiguous':
+      return layOutRows([
+        'Noodle Bar',
+        `${today} 13:10`,
+        'TOTAL 20.00',
+        'VISA 24.00',
+        'AMOUNT 22.00',
       ]);
     case 'foreign':
       return layOutRows([

@@ -6,12 +6,14 @@ import { useSettings } from '@/features/data/settings-context';
 
 import { DateSheet } from './date-sheet';
 import type { FormSubject } from './form-subject';
+import { getDefaultRate } from './form-values';
 import { NoteSheet } from './note-sheet';
 import { RateSheet } from './rate-sheet';
+import { ReceiptOverlay, type ReceiptOverlayName } from './receipt-overlay';
 import { TagsSheet } from './tags-sheet';
 import type { TransactionFormState } from './use-transaction-form';
 
-export type FormSheetName = 'date' | 'currency' | 'rate' | 'note' | 'tags';
+export type FormSheetName = 'date' | 'currency' | 'rate' | 'note' | 'tags' | ReceiptOverlayName;
 
 interface FormSheetsProps {
   form: TransactionFormState;
@@ -19,6 +21,7 @@ interface FormSheetsProps {
   lastRates: LastRates;
   openSheet: FormSheetName | null;
   onOpenSheetChange: (sheet: FormSheetName | null) => void;
+  onReceiptAttached: () => void;
 }
 
 export function FormSheets({
@@ -27,12 +30,13 @@ export function FormSheets({
   lastRates,
   openSheet,
   onOpenSheetChange,
+  onReceiptAttached,
 }: FormSheetsProps): ReactNode {
   const { baseCurrency } = useSettings();
   const closeSheet = (): void => onOpenSheetChange(null);
 
   function changeCurrency(currency: string): void {
-    const rateToBase = currency === baseCurrency ? '1' : (lastRates[currency] ?? null);
+    const rateToBase = getDefaultRate(currency, baseCurrency, lastRates);
     form.setValues({ currency, rateToBase });
     if (rateToBase === null) onOpenSheetChange('rate');
   }
@@ -55,6 +59,17 @@ export function FormSheets({
       return <NoteSheet form={form} onClose={closeSheet} />;
     case 'tags':
       return <TagsSheet form={form} onClose={closeSheet} />;
+    case 'scanner':
+    case 'viewer':
+      return (
+        <ReceiptOverlay
+          form={form}
+          name={openSheet}
+          onReplace={() => onOpenSheetChange('scanner')}
+          onAttached={onReceiptAttached}
+          onClose={closeSheet}
+        />
+      );
     case null:
       return null;
   }

@@ -4,15 +4,13 @@ import { z } from 'zod';
 
 import type { Database } from '@/database/database';
 import { getSettings } from '@/database/settings';
-import { getToday, isLocalDate } from '@/lib/dates/local-date';
-import {
-  combineDateAndTime,
-  formatOffsetDateTime,
-  getTimePart,
-} from '@/lib/dates/offset-date-time';
+import type { ReceiptScan } from '@/features/scan/receipt-scan';
+import { isLocalDate, type LocalDate } from '@/lib/dates/local-date';
+import { formatOffsetDateTime } from '@/lib/dates/offset-date-time';
 
 import { duplicateTransaction } from './duplicate-transaction';
-import { createEmptyFormValues, type TransactionFormValues } from './form-values';
+import { createEmptyFormValues, replaceDatePart, type TransactionFormValues } from './form-values';
+import { getScanChanges } from './get-scan-changes';
 import { TransactionForm } from './transaction-form';
 import { type FormChoices, TransactionFormLoader } from './transaction-form-loader';
 import { useSaveTransaction } from './use-save-transaction';
@@ -24,23 +22,35 @@ const paramsSchema = z.object({
   duplicateId: z.string().optional().catch(undefined),
 });
 
-async function loadInitialValues(
+async function loadEmptyValues(
   database: Database,
-  { date, duplicateId }: z.infer<typeof paramsSchema>,
-): Promise<TransactionFormValues | null> {
-  if (duplicateId) return duplicateTransaction(database, duplicateId);
+  date?: LocalDate,
+): Promise<TransactionFormValues> {
   const now = formatOffsetDateTime(new Date());
-  const occurredAt = date && date !== getToday() ? combineDateAndTime(date, getTimePart(now)) : now;
+  const occurredAt = date ? replaceDatePart(now, date) : now;
   return createEmptyFormValues((await getSettings(database)).baseCurrency, occurredAt);
 }
 
-export function NewTransactionScreen(): ReactNode {
+async function loadScannedValues(
+  database: Database,
+  scan: ReceiptScan,
+): Promise<TransactionFormValues> {
+  const emptyValues = await loadEmptyValues(database);
+  return { ...emptyValues, ...(await getScanChanges(database, emptyValues, scan)) };
+}
+
+/** Quick Add. It starts from scan when there is one, and otherwise from the route's params. */
+export function NewTransactionScreen({ scan }: { scan?: ReceiptScan }): ReactNode {
   const params = paramsSchema.parse(useLocalSearchParams());
+
+  function loadInitialValues(database: Database): Promise<TransactionFormValues | null> {
+    if (scan) return loadScannedValues(database, scan);
+    if (params.duplicateId) return duplicateTransaction(database, params.duplicateId);
+    return loadEmptyValues(database, params.date);
+  }
+
   return (
-    <TransactionFormLoader
-      sourceKey={[params]}
-      loadSource={(database) => loadInitialValues(database, params)}
-    >
+    <TransactionFormLoader sourceKey={[params]} loadSource={loadInitialValues}>
       {(initialValues, choices) => (
         <NewTransactionForm initialValues={initialValues} choices={choices} />
       )}

@@ -19,6 +19,8 @@ import { FormFields } from './form-fields';
 import { type FormSheetName, FormSheets } from './form-sheets';
 import type { FormSubject } from './form-subject';
 import type { TransactionFormValues } from './form-values';
+import { ReceiptHeaderButton } from './receipt-controls';
+import { CategoryHint, ScanBanner } from './scan-hints';
 import type { FormChoices } from './transaction-form-loader';
 import type { TransactionSubmission } from './transaction-form-schema';
 import type { TransactionFormState } from './use-transaction-form';
@@ -44,7 +46,10 @@ export function TransactionForm({
   const { dismissToast } = useToast();
   const [openSheet, setOpenSheet] = useState<FormSheetName | null>(null);
   const [isKeypadVisible, setIsKeypadVisible] = useState(values.amountExpression === '');
-  const isCompact = useIsShortScreen() && isKeypadVisible;
+  const isShortScreen = useIsShortScreen();
+  const isCompact = isShortScreen && isKeypadVisible;
+  // A scan's hints take the room of the rows, as the keypad does.
+  const areFieldsCompact = isCompact || (isShortScreen && values.scannedReceipt !== null);
   const saveLabel = useSaveLabel(values);
   const selectCategory = useCallback(
     (categoryId: string) => setValues({ categoryId, isCategorySuggested: false }),
@@ -54,10 +59,16 @@ export function TransactionForm({
   // The previous save's toast would cover the keypad.
   useEffect(() => dismissToast(), [dismissToast]);
 
+  function handleSave(): void {
+    // Choosing a new currency asks for its rate at once. A scanned one has not asked yet.
+    if (values.scannedReceipt && values.rateToBase === null) setOpenSheet('rate');
+    else form.submit(onSubmit);
+  }
+
   return (
     <>
       <ScreenHeader isModal>
-        <View className="mr-12 flex-1 items-center">
+        <View className="flex-1 items-center">
           <View className="w-full max-w-[208px]">
             <SegmentedControl
               label="Type"
@@ -67,12 +78,23 @@ export function TransactionForm({
             />
           </View>
         </View>
+        <View className="w-12">
+          {subject !== 'recurrenceRule' && (
+            <ReceiptHeaderButton
+              fileName={values.receiptImagePath}
+              hasReceiptRow={!areFieldsCompact && !isKeypadVisible}
+              onOpen={setOpenSheet}
+            />
+          )}
+        </View>
       </ScreenHeader>
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-3 px-gutter">
+        <ScanBanner values={values} isKeypadVisible={isKeypadVisible} />
         <FormFields
           form={form}
           subject={subject}
-          isCompact={isCompact}
+          isCompact={areFieldsCompact}
+          isKeypadVisible={isKeypadVisible}
           onAmountPress={() => setIsKeypadVisible(true)}
           onOpenSheet={setOpenSheet}
         />
@@ -83,6 +105,7 @@ export function TransactionForm({
         style={{ paddingBottom: insets.bottom + 14 }}
       >
         <FieldError message={errors.categoryId?.message} className="-mb-1" />
+        {!isCompact && <CategoryHint values={values} categories={choices.categories} />}
         <CategoryField
           categories={choices.categories}
           type={values.type}
@@ -90,7 +113,7 @@ export function TransactionForm({
           onChange={selectCategory}
         />
         {isKeypadVisible && <AmountKeypad form={form} isCompact={isCompact} />}
-        <Button label={saveLabel} onPress={() => form.submit(onSubmit)} className="mt-0.5" />
+        <Button label={saveLabel} onPress={handleSave} className="mt-0.5" />
       </View>
       <FormSheets
         form={form}
@@ -98,6 +121,7 @@ export function TransactionForm({
         lastRates={choices.lastRates}
         openSheet={openSheet}
         onOpenSheetChange={setOpenSheet}
+        onReceiptAttached={() => setIsKeypadVisible(form.getValues().amountExpression === '')}
       />
     </>
   );

@@ -4,6 +4,7 @@ import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { useSettings } from '@/features/data/settings-context';
+import { useDraftCleanup } from '@/features/receipts/use-draft-cleanup';
 import { useRegion } from '@/services/region-provider';
 import { useToday } from '@/services/today-provider';
 
@@ -34,7 +35,9 @@ export function useTransactionForm(defaultValues: TransactionFormValues): Transa
   });
   const { errors, isDirty, isSubmitted } = formState;
   const values = useWatch({ control, compute: (currentValues) => currentValues });
-  const close = useDiscardGuard(isDirty);
+  // A form that starts from a scan holds unsaved work before its first change.
+  const close = useDiscardGuard(isDirty || defaultValues.scannedReceipt !== null);
+  useDraftCleanup(values.receiptImagePath);
 
   const setValues = useCallback(
     (changes: Partial<TransactionFormValues>) => {
