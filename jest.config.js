@@ -32,7 +32,8 @@ const nodeProject = {
   testPathIgnorePatterns: ['/src/platform/'],
   testEnvironment: '<rootDir>/test/setup/node-environment.js',
   setupFiles: ['<rootDir>/test/setup/property-seed.ts'],
-  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+  // The web target keeps classes and async functions native, which runs several times faster.
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { platform: 'web' } }] },
 };
 
 // Screens and adapters, on one platform's Expo preset. Acceptance tests and src/platform/ run on both

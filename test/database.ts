@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { initializeDatabase } from '@/database/initialize-database';
 import type { InitialSettings } from '@/database/settings';
+import { readTransactions } from '@/database/transaction-queries';
 import { completeOnboarding } from '@/features/onboarding/complete-onboarding';
 
 import { createNodeServices } from '../dev/node/node-services';
@@ -54,6 +55,11 @@ export async function createTestContext(settings: Partial<InitialSettings> = {})
     ...services,
     database: await createTestDatabase(settings, await services.openDatabase()),
   };
+}
+
+/** Returns every transaction, oldest first. */
+export function listStoredTransactions(database) {
+  return readTransactions(database.selectFrom('transactions').orderBy('occurredAt'));
 }
 
 /** Returns every row of every table, to assert that an operation changed nothing. */

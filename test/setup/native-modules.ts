@@ -9,4 +9,9 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet'));
+
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 injectData(JSON.parse(process.env.COMPILED_STYLES));

@@ -13,6 +13,9 @@ import { Screen } from '@/components/screen';
 import { ScreenScrollView } from '@/components/screen-scroll-view';
 import { TabHeader } from '@/components/tab-header';
 import { Text } from '@/components/text';
+import { BackupReminderBanner } from '@/features/backup/backup-reminder-banner';
+import { BudgetAlertBanner } from '@/features/budget-alerts/budget-alert-banner';
+import { DashboardBudgets } from '@/features/budgets/dashboard-budgets';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
 import { AddTransactionActions } from '@/features/transactions/add-transaction-actions';
 import { formatMonthName } from '@/lib/dates/format-date';
@@ -67,6 +70,8 @@ function DashboardContent({ summary }: { summary: DashboardSummary }): ReactNode
       <ScreenScrollView bottomPadding={FLOATING_ACTIONS_CLEARANCE}>
         <TodayBalance balanceMinor={summary.todayTotals.balanceMinor} />
         <MonthToDateCard monthName={formatMonthName(today)} totals={summary.monthToDateTotals} />
+        <BudgetAlertBanner fallback={<BackupReminderBanner />} />
+        <DashboardBudgets />
         <RecentTransactions transactions={summary.recentTransactions} />
       </ScreenScrollView>
       <AddTransactionActions />

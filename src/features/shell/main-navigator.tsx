@@ -2,6 +2,9 @@ import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useAutomaticBackup } from '@/features/backup/use-automatic-backup';
+import { useNotificationTaps } from '@/features/budget-alerts/use-notification-taps';
+import { useReceiptStartup } from '@/features/receipts/use-receipt-startup';
 import { useDueTransactions } from '@/features/recurrence/use-due-transactions';
 import { ANIMATION_DURATION_MS } from '@/theme/tokens';
 
@@ -18,6 +21,9 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
 export function MainNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
   useDueTransactions();
+  useNotificationTaps();
+  useReceiptStartup();
+  useAutomaticBackup();
 
   return (
     <Stack
