@@ -1,20 +1,40 @@
-import { compareBoxes, getLeftEdge, getRightEdge, isAmountBox, type TextBox } from './text-box';
+import {
+  compareBoxes,
+  getLeftEdge,
+  getRightEdge,
+  isAmountBox,
+  isLabelBox,
+  type TextBox,
+} from './text-box';
 
-const MIN_RECEIPT_SHARE = 0.6;
+const MIN_COLUMN_SHARE = 0.3;
+const MIN_RETAINED_LABEL_SHARE = 0.8;
 
-/**
- * Removes text beside a deskewed receipt, such as a menu or a keyboard in the same photo. Keeps
- * every box when the receipt's own labels and amounts are in separate columns.
- */
+/** Removes text beside a deskewed receipt, such as a menu or a keyboard in the same photo. */
 export function removeBackground(boxes: TextBox[]): TextBox[] {
   const amountCount = boxes.filter(isAmountBox).length;
-  const receiptColumn = splitColumns(boxes).find(
-    (column) =>
-      column.length > MIN_RECEIPT_SHARE * boxes.length &&
-      column.filter(isAmountBox).length > MIN_RECEIPT_SHARE * amountCount &&
-      column.some(({ content }) => content === 'summaryLabel'),
-  );
-  return receiptColumn?.sort(compareBoxes) ?? boxes;
+  const isReceiptColumn = (column: TextBox[]): boolean =>
+    column.length >= MIN_COLUMN_SHARE * boxes.length ||
+    column.filter(isAmountBox).length >= MIN_COLUMN_SHARE * amountCount ||
+    column.some(({ content }) => content === 'summaryLabel');
+  const columns = splitColumns(boxes);
+  const receiptBoxes = columns
+    .slice(columns.findIndex(isReceiptColumn), columns.findLastIndex(isReceiptColumn) + 1)
+    .flat();
+
+  // Short labels can form a column of their own, which shows in amounts that lose their label.
+  const amountBoxes = receiptBoxes.filter(isAmountBox);
+  const retainsLabels =
+    countLabelledAmounts(amountBoxes, receiptBoxes) >
+    MIN_RETAINED_LABEL_SHARE * countLabelledAmounts(amountBoxes, boxes);
+  return retainsLabels ? receiptBoxes.sort(compareBoxes) : boxes;
+}
+
+function countLabelledAmounts(amountBoxes: TextBox[], boxes: TextBox[]): number {
+  const labelBoxes = boxes.filter(isLabelBox);
+  return amountBoxes.filter(({ centerY, height }) =>
+    labelBoxes.some((label) => Math.abs(label.centerY - centerY) < height / 2),
+  ).length;
 }
 
 /** Splits boxes at each vertical strip that no box crosses, from left to right. */
