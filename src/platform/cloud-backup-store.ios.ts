@@ -3,6 +3,7 @@ import {
   assertValidUpload,
   type BackupStore,
   BackupStoreError,
+  type StoredFile,
 } from '@/services/backup-store';
 import type { FileStorage, StoragePath } from '@/services/file-storage';
 
@@ -23,6 +24,18 @@ export function createCloudBackupStore(fileStorage: FileStorage): BackupStore {
   // iCloud accepts every write and reports a full account later, on the files that it could not
   // upload. The latest list() records that, so that the next backup fails instead of seeming saved.
   let isOverQuota = false;
+
+  async function listFiles(): Promise<StoredFile[]> {
+    const listing = await listContainer();
+    isOverQuota = listing.isOverQuota;
+    return listing.files;
+  }
+
+  async function assertWithinQuota(): Promise<void> {
+    // The owner may have freed storage since the latest listing.
+    if (isOverQuota) await listFiles();
+    if (isOverQuota) throw new BackupStoreError('storage-full');
+  }
 
   async function runWithTemporaryFile<Result>(
     bytes: Uint8Array,
@@ -45,16 +58,11 @@ export function createCloudBackupStore(fileStorage: FileStorage): BackupStore {
     // Only the system Settings app signs in to iCloud or out of it.
     signIn: isICloudAvailable,
     signOut: async () => {},
-
-    async list() {
-      const listing = await listContainer();
-      isOverQuota = listing.isOverQuota;
-      return listing.files;
-    },
+    list: listFiles,
 
     async put(name, bytes) {
       assertValidUpload(name, bytes);
-      if (isOverQuota) throw new BackupStoreError('storage-full');
+      await assertWithinQuota();
       await runWithTemporaryFile(bytes, (_path, nativePath) => copyToContainer(name, nativePath));
     },
 

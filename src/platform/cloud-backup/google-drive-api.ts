@@ -2,6 +2,7 @@
 // size, creates an empty file before it uploads, and drops the reason for which an upload failed.
 import { z } from 'zod';
 
+import { concatBytes } from '@/lib/backup/concat-bytes';
 import { BackupStoreError, type BackupStoreFailure } from '@/services/backup-store';
 
 import type { GoogleAccount } from './google-account';
@@ -108,11 +109,7 @@ export async function createDriveFile(
   );
   const suffix = encoder.encode(`\r\n--${boundary}--`);
 
-  const body = new Uint8Array(prefix.length + bytes.length + suffix.length);
-  body.set(prefix);
-  body.set(bytes, prefix.length);
-  body.set(suffix, prefix.length + bytes.length);
-
+  const body = new Uint8Array(concatBytes([prefix, bytes, suffix]));
   const headers = { 'Content-Type': `multipart/related; boundary=${boundary}` };
   await sendRequest(account, UPLOAD_URL, { method: 'POST', headers, body });
 }
