@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePickerProps } from '@/services/date-picker';
+import { useForegroundEffect } from '@/services/use-foreground-effect';
 
 function IosDatePicker({
   mode,
@@ -47,6 +48,7 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
         onChange(date);
       },
       onDismiss: onClose,
+      onError: () => onClose(),
     }),
   );
 
@@ -54,6 +56,9 @@ function AndroidDatePicker(props: DatePickerProps): ReactNode {
     openDialog();
     return () => void DateTimePickerAndroid.dismiss(mode);
   }, [mode]);
+
+  // The dialog is a window of its own, which would stay above the app lock.
+  useForegroundEffect(onClose);
 
   return null;
 }
