@@ -97,8 +97,9 @@ const config: ExpoConfig = {
     // Its backup rules would leave the database out of a phone-to-phone transfer.
     ['expo-secure-store', { faceIDPermission, configureAndroidBackup: false }],
     'expo-background-task',
-    // Adds the iCloud container "iCloud.<identifier>".
-    'react-native-cloud-storage',
+    // Adds the container "iCloud.<identifier>", which needs a paid Apple account. The development
+    // variant backs up to a fake store instead.
+    ...(isDevelopment ? [] : ['react-native-cloud-storage']),
     // The app's text is English, so its layout stays left-to-right in every region.
     ['expo-localization', { supportsRTL: false }],
     [

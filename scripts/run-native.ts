@@ -16,5 +16,5 @@ const [platform, variantName, ...runArguments] = z
   .parse(process.argv.slice(2));
 
 // `expo run` reuses an existing native project, even one generated for the other variant.
-runExpo(variantName, ['prebuild', '--clean', '--platform', platform]);
+runExpo(variantName, ['prebuild', '--clean', '--no-install', '--platform', platform]);
 runExpo(variantName, [`run:${platform}`, ...BUNDLER_ARGUMENTS[variantName], ...runArguments]);

@@ -25,8 +25,7 @@ export function generateProjects(variantName: VariantName): string {
   runExpo(variantName, ['prebuild', '--no-install'], {
     cwd: outputDirectory,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: 'pipe',
-    encoding: 'utf8',
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   return outputDirectory;
 }

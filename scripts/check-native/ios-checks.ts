@@ -24,13 +24,8 @@ export function defineIosChecks(projectDirectory: string, expected: ExpectedIden
     assert.deepEqual(Scheme.getSchemesFromPlist(infoPlist).sort(), [identifier, ...schemes].sort());
   });
 
-  it("is entitled to the variant's iCloud container and nothing else", () => {
-    assert.deepEqual(readPlist(`${targetName}.entitlements`), {
-      'com.apple.developer.icloud-container-environment': 'Production',
-      'com.apple.developer.icloud-container-identifiers': [`iCloud.${expected.identifier}`],
-      'com.apple.developer.icloud-services': ['CloudDocuments'],
-      'com.apple.developer.ubiquity-container-identifiers': [`iCloud.${expected.identifier}`],
-    });
+  it("has only the variant's entitlements", () => {
+    assert.deepEqual(readPlist(`${targetName}.entitlements`), expected.entitlements);
   });
 
   // expo-dev-launcher removes its local network text from Release builds.
