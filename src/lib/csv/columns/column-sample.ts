@@ -1,0 +1,28 @@
+import type { CsvTable } from '../csv-types';
+
+const SAMPLE_ROW_COUNT = 200;
+
+export interface ColumnSample {
+  index: number;
+  header: string;
+  /** The column's cell in each sampled row. */
+  cells: string[];
+  /** The cells that are not empty. */
+  values: string[];
+}
+
+export function sampleColumns({ headers, rows }: CsvTable): ColumnSample[] {
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  return headers.map((header, index) => {
+    const cells = sampleRows.map((row) => row.cells[index] ?? '');
+    return { index, header, cells, values: cells.filter(Boolean) };
+  });
+}
+
+/** True when there are values and at least half of them satisfy predicate. */
+export function matchesMost(
+  values: readonly string[],
+  predicate: (value: string) => unknown,
+): boolean {
+  return values.length > 0 && values.filter(predicate).length * 2 >= values.length;
+}
