@@ -2,7 +2,10 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-interface ReceiptImageProps extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'onError'> {
+interface ReceiptImageProps extends Pick<
+  ImageProps,
+  'contentFit' | 'allowDownscaling' | 'onLoad' | 'onError'
+> {
   uri: string;
 }
 

@@ -65,6 +65,8 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
           <ReceiptImage
             uri={uri}
             contentFit="contain"
+            // An image decoded at the view's size would blur when zoomed.
+            allowDownscaling={false}
             onLoad={({ source }) => setImageSize(source)}
             onError={onError}
           />

@@ -120,6 +120,15 @@ test("a second scan leaves none of the first scan's values", async () => {
   });
 });
 
+test('a second scan keeps a suggested category that the owner confirmed', async () => {
+  await addTransaction(database, { note: 'Harbour Books', categoryName: 'Leisure' });
+  const firstValues = await applyScan(EMPTY_VALUES, BOOKSHOP_RECEIPT);
+
+  const { categoryId } = await applyScan({ ...firstValues, isCategorySuggested: false }, {});
+
+  expect(categoryId).toBe((await getCategoryByName(database, 'Leisure')).id);
+});
+
 test("a second scan keeps the owner's correction of the first", async () => {
   const firstValues = await applyScan(EMPTY_VALUES, BOOKSHOP_RECEIPT);
 

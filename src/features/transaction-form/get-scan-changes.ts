@@ -51,7 +51,9 @@ function canFillField(values: TransactionFormValues, name: keyof ScannableValues
 
 function isUnsetByOwner(values: TransactionFormValues, name: keyof ScannableValues): boolean {
   if (!(name in values.prefilledValues)) return false;
-  return !values[name] || values[name] === values.prefilledValues[name];
+  if (!values[name]) return true;
+  if (name === 'categoryId' && !values.isCategorySuggested) return false;
+  return values[name] === values.prefilledValues[name];
 }
 
 async function getScannedValues(

@@ -17,7 +17,7 @@ interface ReceiptControlProps {
 }
 
 export function ReceiptRow({ fileName, onOpen }: ReceiptControlProps): ReactNode {
-  const sizeClassName = useIsShortScreen() ? 'h-10 w-8' : 'h-[88px] w-16';
+  const sizeClassName = useIsShortScreen() ? 'h-10 w-10' : 'h-[88px] w-16';
   if (!fileName) return <DetailRow label="Receipt" value="" onPress={() => onOpen('scanner')} />;
   return (
     <Row aria-label="View receipt" onPress={() => onOpen('viewer')} className="justify-between">
