@@ -23,44 +23,58 @@ export interface Transaction extends TransactionInput {
 /** A query on the transactions table, with filters and order but no selected columns. */
 export type TransactionQuery = SelectQueryBuilder<DatabaseSchema, 'transactions', object>;
 
-const TAG_NAMES_JSON = sql<string>`(
-  SELECT json_group_array(tags.name) FROM transactionTags
-  JOIN tags ON tags.id = transactionTags.tagId
-  WHERE transactionTags.transactionId = transactions.id
-)`;
+const FIELD_EXPRESSIONS: Record<keyof Transaction, string> = {
+  id: 'transactions.id',
+  rowid: 'transactions.rowid',
+  type: 'transactions.type',
+  amountMinor: 'amountMinor',
+  currency: 'currency',
+  rateToBase: 'rateToBase',
+  baseAmountMinor: 'baseAmountMinor',
+  categoryId: 'categoryId',
+  occurredAt: 'occurredAt',
+  localDate: 'localDate',
+  note: 'note',
+  receiptImagePath: 'receiptImagePath',
+  recurrenceRuleId: 'recurrenceRuleId',
+  archived: "json(iif(archived, 'true', 'false'))",
+  categoryName: 'categories.name',
+  categoryColorHex: 'categories.colorHex',
+  categoryIcon: 'categories.icon',
+  tagNames: `json((
+    SELECT json_group_array(tags.name) FROM transactionTags
+    JOIN tags ON tags.id = transactionTags.tagId
+    WHERE transactionTags.transactionId = transactions.id
+  ))`,
+};
+
+const FIELD_NAMES = Object.keys(FIELD_EXPRESSIONS) as (keyof Transaction)[];
+
+// A driver converts each column separately, which costs more than parsing one JSON array.
+const FIELD_VALUES_JSON = sql.raw<string>(`json_array(${Object.values(FIELD_EXPRESSIONS).join()})`);
 
 const OCCURRED_AT_SECONDS = sql<number>`unixepoch(occurredAt)`;
+
+function parseTransaction(fieldValuesJson: string): Transaction {
+  const values = JSON.parse(fieldValuesJson) as unknown[];
+  const fields: Partial<Record<keyof Transaction, unknown>> = {};
+  FIELD_NAMES.forEach((name, index) => {
+    fields[name] = values[index];
+  });
+  const transaction = fields as Transaction;
+  transaction.tagNames.sort();
+  return transaction;
+}
 
 /** Runs query with the categories table joined, so query must qualify id, rowid and type. */
 export async function readTransactions(query: TransactionQuery): Promise<Transaction[]> {
   const rows = await query
-    .innerJoin('categories', 'categories.id', 'transactions.categoryId')
-    .select([
-      'transactions.id',
-      'transactions.rowid',
-      'transactions.type',
-      'amountMinor',
-      'currency',
-      'rateToBase',
-      'baseAmountMinor',
-      'categoryId',
-      'occurredAt',
-      'localDate',
-      'note',
-      'receiptImagePath',
-      'recurrenceRuleId',
-      'archived',
-      'categories.name as categoryName',
-      'categories.colorHex as categoryColorHex',
-      'categories.icon as categoryIcon',
-      TAG_NAMES_JSON.as('tagNames'),
-    ])
+    // CROSS JOIN keeps transactions as the outer loop, so that its index provides the order.
+    .crossJoin('categories')
+    .whereRef('categories.id', '=', 'transactions.categoryId')
+    .select(FIELD_VALUES_JSON.as('fieldValuesJson'))
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    archived: Boolean(row.archived),
-    tagNames: (JSON.parse(row.tagNames) as string[]).sort(),
-  }));
+  return rows.map(({ fieldValuesJson }) => parseTransaction(fieldValuesJson));
 }
 
 export async function findTransaction(database: Database, id: string): Promise<Transaction | null> {
