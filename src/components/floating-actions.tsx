@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from './icon';
 import { PrimarySurface } from './primary-surface';
+import { useIsShortScreen } from './use-is-short-screen';
 
 /** The bottom padding that lets a list's last row scroll clear of the floating actions. */
 export const FLOATING_ACTIONS_CLEARANCE = 104;
@@ -21,17 +22,19 @@ interface FloatingActionsProps {
 
 /** The primary action is centred above the tab bar, with the secondary action beside it. */
 export function FloatingActions({ primary, secondary }: FloatingActionsProps): ReactNode {
+  // A short screen shows few rows, so the buttons must cover less of them.
+  const isCompact = useIsShortScreen();
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-0 bottom-4 items-center justify-center"
+      className={`absolute inset-x-0 items-center justify-center ${isCompact ? 'bottom-2.5' : 'bottom-4'}`}
     >
       <Pressable role="button" aria-label={primary.label} onPress={() => primary.onPress()}>
         {({ pressed }) => (
           <PrimarySurface
             isPressed={pressed}
-            radiusClassName="rounded-[22px]"
-            className="h-16 w-16"
+            radiusClassName={isCompact ? 'rounded-[18px]' : 'rounded-[22px]'}
+            className={isCompact ? 'h-14 w-14' : 'h-16 w-16'}
           >
             <Icon icon={primary.icon} color="on-primary" size={30} />
           </PrimarySurface>
@@ -42,7 +45,8 @@ export function FloatingActions({ primary, secondary }: FloatingActionsProps): R
           role="button"
           aria-label={secondary.label}
           onPress={() => secondary.onPress()}
-          className="absolute left-1/2 ml-11 h-button w-button items-center justify-center rounded-[18px] bg-inverse-surface active:opacity-80"
+          hitSlop={2}
+          className={`absolute left-1/2 items-center justify-center bg-inverse-surface active:opacity-80 ${isCompact ? 'ml-9 h-11 w-11 rounded-button' : 'ml-11 h-button w-button rounded-[18px]'}`}
         >
           <Icon icon={secondary.icon} color="inverse-content" size={24} />
         </Pressable>

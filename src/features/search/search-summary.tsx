@@ -24,7 +24,7 @@ export function SearchSummary({ summary }: { summary: ListSummary }): ReactNode 
       />
       {incomeMinor > 0 && expenseMinor > 0 && (
         <Text variant="secondary" color="content-muted">
-          {formatBaseMoney(incomeMinor)} in, {formatBaseMoney(expenseMinor)} out
+          {formatBaseMoney(incomeMinor)}&nbsp;in, {formatBaseMoney(expenseMinor)}&nbsp;out
         </Text>
       )}
     </Card>

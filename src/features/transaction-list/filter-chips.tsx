@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/chip';
 import { ChipRow } from '@/components/chip-row';
@@ -48,6 +48,7 @@ export function FilterChips({
         options={options?.tags.map(({ id, name }) => ({ id, name: `#${name}` }))}
         onClear={() => onChange({ tagIds: [] })}
       />
+      {selectedIdCount > 0 && <View className="my-2.5 w-px bg-outline-muted" />}
       {TYPE_OPTIONS.map(({ value, label }) => (
         <Chip
           key={label}
