@@ -72,8 +72,10 @@ async function insertPage(
   if (!table) throw new Error(`page table and columns must match the schema, received ${header}`);
 
   const values = table.columnNames.map((_name, index) => sql`value ->> ${sql.lit(index)}`);
+  // Without MATERIALIZED, SQLite serializes and parses each row again for every column.
   await sql`INSERT INTO ${sql.id(table.name)} (${joinIdentifiers(table.columnNames)})
-    SELECT ${sql.join(values)} FROM json_each(${pageText}, '$.rows')`.execute(database);
+    WITH pageRows (value) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(${pageText}, '$.rows'))
+    SELECT ${sql.join(values)} FROM pageRows`.execute(database);
 }
 
 function joinIdentifiers(names: string[]): RawBuilder<unknown> {
