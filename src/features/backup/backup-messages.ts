@@ -1,3 +1,4 @@
+import { isCorruptionError } from '@/database/backup-queries';
 import { TimeoutError } from '@/lib/async/run-with-timeout';
 import { CLOUD_RETENTION } from '@/lib/backup/retention';
 import { SnapshotError, type SnapshotProblem } from '@/lib/backup/snapshot-error';
@@ -41,6 +42,8 @@ export function describeFailure(error: unknown, provider: Provider): string {
   if (error instanceof SnapshotError) return PROBLEM_MESSAGES[error.problem];
   if (error instanceof TimeoutError)
     return `${providerName} took too long to answer. Check your connection and try again.`;
+  if (isCorruptionError(error))
+    return 'Some data on this phone is damaged. Restore your latest backup to repair it.';
   if (!(error instanceof BackupStoreError))
     return 'Check that your phone has free storage, then try again.';
 

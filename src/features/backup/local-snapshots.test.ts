@@ -1,5 +1,11 @@
 import { deleteTransaction } from '@/features/transactions/delete-transaction';
-import { addReceiptTransaction, createInstall, readLocalData, runRestore } from '@test/backup';
+import {
+  addReceiptTransaction,
+  createInstall,
+  interceptCalls,
+  readLocalData,
+  runRestore,
+} from '@test/backup';
 import { setClock } from '@test/clock';
 
 import { writeBackupFile } from './backup-file';
@@ -32,6 +38,18 @@ test('local snapshots share one copy of an image', async () => {
 
   const names = await install.fileStorage.listDirectory('documents/snapshots');
   expect(names.filter((name) => name.endsWith('.jpg'))).toHaveLength(1);
+});
+
+test('a failed local snapshot leaves no files', async () => {
+  const fileStorage = interceptCalls(install.fileStorage, (methodName, path) => {
+    if (methodName === 'writeFile' && path.endsWith('manifest.json')) throw new Error('disk full');
+  });
+
+  await expect(createLocalSnapshot({ ...install, fileStorage }, 'restore')).rejects.toThrow(
+    'disk full',
+  );
+
+  expect(await install.fileStorage.listDirectory('documents/snapshots')).toEqual([]);
 });
 
 test('a local snapshot is kept through its 30th day', async () => {

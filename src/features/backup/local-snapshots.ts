@@ -29,7 +29,13 @@ export async function writeLocalSnapshot(
   const repository = createLocalRepository(context.fileStorage);
   // The owner is waiting, so the database is not compressed.
   const options = { reason, compressionLevel: 0, onProgress } as const;
-  return (await storeSnapshot(context, repository, options)).snapshot;
+  try {
+    return (await storeSnapshot(context, repository, options)).snapshot;
+  } catch (error) {
+    // The partial copy may be what has filled the disk.
+    await Promise.allSettled([pruneLocalSnapshots(context.fileStorage)]);
+    throw error;
+  }
 }
 
 /** The caller must be inside runExclusively(fileStorage). */
