@@ -11,7 +11,8 @@ import type { Scenario } from './scenario';
 
 const SLOW_QUERY_DELAY_MS = 2000;
 
-export function createScenarioDatabaseServices(scenario: Scenario): DatabaseServices {
+export function createScenarioDatabaseServices(initialScenario: Scenario): DatabaseServices {
+  let scenario = initialScenario;
   return {
     openDatabase: () => openScenarioDatabase(scenario),
     openMemoryDatabase: () => openSqliteConnection(':memory:'),
@@ -19,7 +20,7 @@ export function createScenarioDatabaseServices(scenario: Scenario): DatabaseServ
     // A scenario only simulates an unreadable database, so there is no file to keep.
     async replaceDatabase(writeReplacement) {
       await writeReplacement(await openSqliteConnection(getScenarioDatabaseName(scenario)));
-      scenario.database = 'working';
+      scenario = { ...scenario, database: 'working' };
     },
   };
 }

@@ -66,4 +66,11 @@ export async function addBackupSample({
     tagNames: ['work'],
     recurrence: { frequency: 'monthly', endDate: '2026-02-15' },
   });
+
+  const { id: importId } = await database
+    .insertInto('imports')
+    .values({ fileName: 'bank.csv', createdAt: '2026-02-01T00:00:00.000Z' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await database.updateTable('transactions').set({ importId }).where('archived', '=', 1).execute();
 }

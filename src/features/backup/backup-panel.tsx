@@ -58,14 +58,14 @@ export function BackupPanel(): ReactNode {
           <Button
             label={isSignedOut ? SIGN_IN_PROMPTS[provider].buttonLabel : backupLabel}
             variant="secondary"
-            className="grow"
+            className="min-w-[48%] grow"
             isDisabled={run.status === 'running' || signIn.isPending}
             onPress={isSignedOut ? signIn.run : handleBackup}
           />
           <Button
             label="Restore"
             variant="secondary"
-            className="grow"
+            className="min-w-[48%] grow"
             onPress={() => router.navigate('/restore')}
           />
         </View>

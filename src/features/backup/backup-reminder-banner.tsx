@@ -36,7 +36,7 @@ export function BackupReminderBanner(): ReactNode {
       title={isSignedOut ? "Your entries aren't being backed up" : 'No backup for a week or more'}
       message={
         isSignedOut
-          ? 'If this phone is lost, they go with it.'
+          ? 'New ones are only on this phone.'
           : 'Your latest changes are only on this phone.'
       }
       actions={[

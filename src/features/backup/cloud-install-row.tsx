@@ -55,7 +55,7 @@ export function CloudInstallRow({ install, onDeleted }: CloudInstallRowProps): R
   }
 
   return (
-    <View className="py-2.5 pl-4 pr-1">
+    <View className="-mr-3 px-4 py-2.5">
       <StatusHeader
         icon={Smartphone}
         title={installName}

@@ -29,7 +29,7 @@ import type { OpenSource } from './use-restore-flow';
 
 const CONSEQUENCES = {
   none: 'Its categories, budgets and settings come with it.',
-  readable: `It replaces everything now in Tallyslip. A copy of that is kept for ${LOCAL_RETENTION_DAYS} days, so you can undo this.`,
+  readable: `It replaces your current entries, budgets and settings. Those are kept for ${LOCAL_RETENTION_DAYS} days, so you can undo this.`,
   unreadable:
     "Entries made after it won't appear. The data that couldn't be opened is set aside on this phone, not deleted.",
 };
@@ -94,7 +94,7 @@ function BackupFileSource({ onSelect }: SourceProps): ReactNode {
         <ListRow
           leading={<IconTile icon={FolderOpen} />}
           title="Choose a backup file"
-          subtitle={isPending ? 'Opening…' : 'Saved on an iPhone or Android'}
+          subtitle={isPending ? 'Opening…' : 'From iPhone or Android'}
           onPress={() => mutate(`${RESTORE_DIRECTORY}/${cryptography.createUuid()}.tar`)}
         />
       </RowGroup>
