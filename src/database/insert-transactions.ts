@@ -6,6 +6,12 @@ import type { Database } from './database';
 import { upsertTags } from './tags';
 import { createTransactionColumns, type TransactionInput } from './transactions';
 
+export interface BatchTransactionInput extends TransactionInput {
+  archived?: boolean;
+  importId?: string;
+  importKey?: string;
+}
+
 /**
  * Inserts a batch of transactions and their tags with a constant number of statements, and returns
  * their ids in the order of inputs. It updates neither lastRates nor the alert log. Rows are bound
@@ -13,15 +19,19 @@ import { createTransactionColumns, type TransactionInput } from './transactions'
  */
 export async function insertTransactions(
   database: Database,
-  inputs: readonly TransactionInput[],
+  inputs: readonly BatchTransactionInput[],
   baseCurrency: string,
 ): Promise<string[]> {
   const timestamp = new Date().toISOString();
-  const rows = inputs.map((input) => ({
-    ...createTransactionColumns(input, baseCurrency),
-    createdAt: timestamp,
-    updatedAt: timestamp,
-  }));
+  const rows = inputs.map((input) =>
+    Object.assign(createTransactionColumns(input, baseCurrency), {
+      archived: Number(input.archived ?? false),
+      importId: input.importId ?? null,
+      importKey: input.importKey ?? null,
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    }),
+  );
   if (!rows[0]) return [];
 
   const columnNames = Object.keys(rows[0]);

@@ -32,6 +32,8 @@ export interface CategoriesTable {
   isFavorite: Generated<BooleanColumn>;
   sortOrder: number;
   deletedAt: Timestamp | null;
+  /** The import that created the category. */
+  importId: string | null;
 }
 
 export interface TransactionsTable {
@@ -54,6 +56,9 @@ export interface TransactionsTable {
   /** A file name in the receipts directory, never a path. */
   receiptImagePath: string | null;
   recurrenceRuleId: string | null;
+  importId: string | null;
+  /** The sourceKey of the imported row. It identifies the row after the transaction is edited. */
+  importKey: string | null;
   archived: Generated<BooleanColumn>;
   createdAt: Timestamp;
   updatedAt: Timestamp;
