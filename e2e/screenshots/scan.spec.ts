@@ -5,7 +5,9 @@ import { cameraTest, chooseLibraryImage, waitForCamera } from '../receipt-source
 import { captureScreen } from './capture-screen';
 
 cameraTest('a scan, from the camera to the saved entry', async ({ page }) => {
-  await page.goto('/scan?data=sample');
+  // The viewer would otherwise still be animating to each new viewport size when it is captured.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/scan?data=sample&notifications=denied');
   await waitForCamera(page);
   await captureScreen(page, 'scan');
   await pressButton(page, 'Take photo');
