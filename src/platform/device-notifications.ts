@@ -5,12 +5,20 @@ import type { NotificationPermission, Notifications } from '@/services/notificat
 
 const CHANNEL_ID = 'budget-alerts';
 
-function convertPermission({
+async function resolvePermission({
+  status,
   granted,
   canAskAgain,
-}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+}: ExpoNotifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
+  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
+  // Android reports granted even when the app's notifications, or this channel, are switched off.
+  return status === 'denied' || (await isAndroidChannelBlocked()) ? 'denied' : 'granted';
+}
+
+async function isAndroidChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await ExpoNotifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === ExpoNotifications.AndroidImportance.NONE;
 }
 
 async function createAndroidChannel(): Promise<void> {
@@ -34,12 +42,12 @@ export function createDeviceNotifications(): Notifications {
   });
 
   return {
-    getPermission: async () => convertPermission(await ExpoNotifications.getPermissionsAsync()),
+    getPermission: async () => resolvePermission(await ExpoNotifications.getPermissionsAsync()),
 
     async requestPermission() {
       // Android shows the permission prompt only once a channel exists.
       await createAndroidChannel();
-      return convertPermission(await ExpoNotifications.requestPermissionsAsync());
+      return resolvePermission(await ExpoNotifications.requestPermissionsAsync());
     },
 
     async send({ title, body, path }) {
