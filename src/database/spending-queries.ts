@@ -50,18 +50,22 @@ export async function getRangeTotals(
 }
 
 /** Returns the categories that have expenses in range, highest spending first. */
-export function getCategoryTotals(database: Database, range: DateRange): Promise<CategoryTotal[]> {
+export async function getCategoryTotals(
+  database: Database,
+  range: DateRange,
+): Promise<CategoryTotal[]> {
   // Grouping before the join reads each category once, not once for each transaction.
-  const totals = filterTransactions(database, { range, type: 'expense' })
-    .select(['categoryId', SPENT_SUM.as('spentMinor')])
-    .groupBy('categoryId');
-  return database
-    .selectFrom(totals.as('totals'))
-    .innerJoin('categories', 'categories.id', 'totals.categoryId')
-    .select(['id', 'name', 'colorHex', 'icon', 'spentMinor'])
-    .orderBy('spentMinor', 'desc')
-    .orderBy('sortOrder')
-    .execute();
+  const { rows } = await sql<CategoryTotal>`
+    SELECT id, name, colorHex, icon, spentMinor
+    FROM (
+      SELECT categoryId, sum(baseAmountMinor) AS spentMinor FROM transactions
+      WHERE localDate BETWEEN ${range.start} AND ${range.end} AND type = 'expense'
+      GROUP BY categoryId
+    )
+    JOIN categories ON id = categoryId
+    ORDER BY spentMinor DESC, sortOrder
+  `.execute(database);
+  return rows;
 }
 
 /** Returns the tags that have expenses in range, highest first. An expense counts for each tag. */
