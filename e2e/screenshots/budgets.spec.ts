@@ -53,6 +53,7 @@ test('overfull budgets', async ({ page }) => {
   await pressButton(page, 'Edit budget');
   await captureScreen(page, 'budget-editor-overfull');
   await pressButton(page, /^Categories/);
+  await page.getByRole('checkbox', { name: 'Food' }).click();
   await captureScreen(page, 'budget-categories-sheet');
 });
 

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton, test } from '../preview';
+import { pressButton, test, typeAmount } from '../preview';
 import { captureScreen, captureUrls } from './capture-screen';
 
 async function scrollToTrend(page: Page) {
@@ -31,8 +31,19 @@ test('overfull insights', async ({ page }) => {
   await captureScreen(page, 'insights-trend-overfull');
 });
 
+test('first insights', async ({ page }) => {
+  await page.goto('/insights?data=onboarded');
+  await expect(page.getByText('See where it goes')).toBeVisible();
+  await captureScreen(page, 'insights-empty');
+  await pressButton(page, 'Add an expense');
+  await typeAmount(page, '9');
+  await pressButton(page, 'Food');
+  await pressButton(page, /^Save/);
+  await page.getByText('Entry saved').click();
+  await captureScreen(page, 'insights-one-category');
+});
+
 captureUrls([
-  { name: 'insights-empty', url: '/insights?data=onboarded', text: 'See where it goes' },
   { name: 'insights-loading', url: '/insights?data=onboarded&database=slow', text: 'March 2027' },
   {
     name: 'insights-error',

@@ -67,12 +67,7 @@ export function BarChart({ width, bars, summary }: BarChartProps): ReactNode {
 
   return (
     <View className="flex-row" style={{ width: width || '100%' }}>
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        className="pointer-events-none absolute z-10"
-      >
+      <View accessible role="img" aria-label={summary} className="absolute">
         <Svg width={width} height={PLOT_HEIGHT}>
           {bars.map(({ value, color }, index) => (
             <Rect
@@ -120,7 +115,8 @@ function BarColumn({ bar, barHeight }: { bar: Bar; barHeight: number }): ReactNo
       aria-label={bar.accessibilityLabel}
       aria-selected={bar.isSelected}
       onPress={() => bar.onPress()}
-      className="flex-1 gap-1.5 rounded-chip bg-surface pb-1 active:bg-surface-muted"
+      // The bar is drawn behind the column, so a translucent background dims it.
+      className="flex-1 gap-1.5 pb-1 active:bg-surface active:opacity-50"
     >
       <View className="justify-end" style={{ height: PLOT_HEIGHT, paddingBottom: barHeight + 3 }}>
         {bar.valueLabel !== undefined && <Text {...labelProps}>{bar.valueLabel}</Text>}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ActionBar } from '@/components/action-bar';
 import { Button } from '@/components/button';
@@ -22,6 +21,7 @@ import { BUDGET_PERIOD_UNITS, BUDGET_PERIODS } from '@/lib/budgets/budget-period
 import { BudgetEditorActions } from './budget-editor-actions';
 import { CategoriesField } from './categories-field';
 import { ChangeNotice } from './change-notice';
+import { FieldGroup } from './field-group';
 import { LimitField } from './limit-field';
 import { saveBudget } from './save-budget';
 import { ThresholdField } from './threshold-field';
@@ -68,7 +68,7 @@ export function BudgetForm({ budget, categories }: BudgetFormProps): ReactNode {
     <>
       <ScreenHeader isModal title={budget ? 'Edit budget' : 'New budget'} />
       <ScreenScrollView bottomPadding={12}>
-        <View className="gap-4">
+        <FieldGroup>
           <TextField
             label="Name"
             value={values.name}
@@ -77,26 +77,23 @@ export function BudgetForm({ budget, categories }: BudgetFormProps): ReactNode {
             placeholder="Everyday spending"
             returnKeyType="done"
           />
-          <CategoriesField
-            form={form}
-            categories={categories.filter(({ type }) => type === 'expense')}
+        </FieldGroup>
+        <CategoriesField
+          form={form}
+          categories={categories.filter(({ type }) => type === 'expense')}
+        />
+        <FieldGroup label="Period">
+          <SegmentedControl
+            label="Period"
+            options={PERIOD_OPTIONS}
+            value={values.period}
+            onChange={(period) => form.setField('period', period)}
           />
-          <View className="gap-1.5">
-            <Text aria-hidden variant="secondary" color="content-muted">
-              Period
-            </Text>
-            <SegmentedControl
-              label="Period"
-              options={PERIOD_OPTIONS}
-              value={values.period}
-              onChange={(period) => form.setField('period', period)}
-            />
-            {budget && <ChangeNotice budget={budget} selectedPeriod={values.period} />}
-          </View>
-          <LimitField form={form} />
-          <ThresholdField form={form} />
-          {budget && <BudgetEditorActions budget={budget} onDeleted={returnToBudgets} />}
-        </View>
+          {budget && <ChangeNotice budget={budget} selectedPeriod={values.period} />}
+        </FieldGroup>
+        <LimitField form={form} />
+        <ThresholdField form={form} />
+        {budget && <BudgetEditorActions budget={budget} onDeleted={returnToBudgets} />}
       </ScreenScrollView>
       <ActionBar>
         {/* The field with the error may be scrolled out of view. */}

@@ -1,20 +1,24 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { CategoryTile } from '@/components/category-tile';
 import { Chip } from '@/components/chip';
-import { DetailRow } from '@/components/detail-row';
+import { IconTile } from '@/components/icon-tile';
+import { NavigationRow } from '@/components/navigation-row';
+import { OptionRow } from '@/components/option-row';
 import { RowGroup } from '@/components/row-group';
 import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
 import type { Category } from '@/database/categories';
 import { CategoryChip } from '@/features/categories/category-chip';
 
 import { summarizeCategoryNames } from './budget-form-schema';
+import { FieldGroup } from './field-group';
 import type { BudgetFormState } from './use-budget-form';
 
-// With more categories than this, the chips move into a sheet.
-const MAX_INLINE_COUNT = 12;
+// With more categories than this, a sheet replaces the chips.
+const MAX_CHIP_COUNT = 12;
 const ALL_EXPENSES_LABEL = 'All expenses';
 
 interface CategoriesFieldProps {
@@ -22,54 +26,27 @@ interface CategoriesFieldProps {
   categories: readonly Category[];
 }
 
-function getCategoryNames(categories: readonly Category[], ids: readonly string[]): string[] {
-  return categories.filter(({ id }) => ids.includes(id)).map(({ name }) => name);
+interface CategoryPickerProps {
+  categories: readonly Category[];
+  selectedIds: readonly string[];
+  onToggle: (id: string) => void;
+  onClear: () => void;
 }
 
-export function CategoriesField({ form, categories }: CategoriesFieldProps): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const chips = <CategoryChips form={form} categories={categories} />;
-
-  if (categories.length <= MAX_INLINE_COUNT) {
-    return (
-      <View className="gap-1.5">
-        <Text variant="secondary" color="content-muted">
-          Categories
-        </Text>
-        {chips}
-      </View>
-    );
-  }
-
-  return (
-    <>
-      <RowGroup>
-        <DetailRow
-          label="Categories"
-          value={
-            summarizeCategoryNames(getCategoryNames(categories, form.values.categoryIds)) ||
-            ALL_EXPENSES_LABEL
-          }
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </RowGroup>
-      {isSheetOpen && (
-        <Sheet title="Categories" onClose={() => setIsSheetOpen(false)}>
-          {chips}
-          <Button label="Done" onPress={() => setIsSheetOpen(false)} />
-        </Sheet>
-      )}
-    </>
+function summarizeSelection(categories: readonly Category[], ids: readonly string[]): string {
+  return summarizeCategoryNames(
+    categories.filter(({ id }) => ids.includes(id)).map(({ name }) => name),
   );
 }
 
-function CategoryChips({ form, categories }: CategoriesFieldProps): ReactNode {
+export function CategoriesField({ form, categories }: CategoriesFieldProps): ReactNode {
   const { name, categoryIds } = form.values;
+  const CategoryPicker = categories.length > MAX_CHIP_COUNT ? CategorySheetRow : CategoryChips;
 
   function selectCategories(nextIds: string[]): void {
     // The name follows the categories until the owner types another one.
-    if (name === summarizeCategoryNames(getCategoryNames(categories, categoryIds))) {
-      form.setField('name', summarizeCategoryNames(getCategoryNames(categories, nextIds)));
+    if (name === summarizeSelection(categories, categoryIds)) {
+      form.setField('name', summarizeSelection(categories, nextIds));
     }
     // Sorted, so that selecting the original categories again leaves the form unchanged.
     form.setField('categoryIds', nextIds.sort());
@@ -81,20 +58,79 @@ function CategoryChips({ form, categories }: CategoriesFieldProps): ReactNode {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Chip
-        label={ALL_EXPENSES_LABEL}
-        isSelected={categoryIds.length === 0}
-        onPress={() => selectCategories([])}
-      />
-      {categories.map((category) => (
-        <CategoryChip
-          key={category.id}
-          category={category}
-          isSelected={categoryIds.includes(category.id)}
-          onPress={() => toggleCategory(category.id)}
+    <CategoryPicker
+      categories={categories}
+      selectedIds={categoryIds}
+      onToggle={toggleCategory}
+      onClear={() => selectCategories([])}
+    />
+  );
+}
+
+function CategoryChips({
+  categories,
+  selectedIds,
+  onToggle,
+  onClear,
+}: CategoryPickerProps): ReactNode {
+  return (
+    <FieldGroup label="Categories">
+      <View className="flex-row flex-wrap gap-2">
+        <Chip label={ALL_EXPENSES_LABEL} isSelected={selectedIds.length === 0} onPress={onClear} />
+        {categories.map((category) => (
+          <CategoryChip
+            key={category.id}
+            category={category}
+            isSelected={selectedIds.includes(category.id)}
+            onPress={() => onToggle(category.id)}
+          />
+        ))}
+      </View>
+    </FieldGroup>
+  );
+}
+
+function CategorySheetRow({
+  categories,
+  selectedIds,
+  onToggle,
+  onClear,
+}: CategoryPickerProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <FieldGroup>
+      <RowGroup>
+        <NavigationRow
+          icon={LayoutGrid}
+          label="Categories"
+          value={summarizeSelection(categories, selectedIds) || ALL_EXPENSES_LABEL}
+          onPress={() => setIsOpen(true)}
         />
-      ))}
-    </View>
+      </RowGroup>
+      {isOpen && (
+        <Sheet title="Categories" onClose={() => setIsOpen(false)}>
+          <RowGroup inset="tile">
+            <OptionRow
+              role="checkbox"
+              label={ALL_EXPENSES_LABEL}
+              leading={<IconTile icon={LayoutGrid} />}
+              isSelected={selectedIds.length === 0}
+              onPress={onClear}
+            />
+            {categories.map(({ id, name, icon, colorHex }) => (
+              <OptionRow
+                key={id}
+                role="checkbox"
+                label={name}
+                leading={<CategoryTile icon={icon} colorHex={colorHex} />}
+                isSelected={selectedIds.includes(id)}
+                onPress={() => onToggle(id)}
+              />
+            ))}
+          </RowGroup>
+          <Button label="Done" onPress={() => setIsOpen(false)} />
+        </Sheet>
+      )}
+    </FieldGroup>
   );
 }

@@ -2,12 +2,12 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/banner';
+import { Text } from '@/components/text';
 import type { Budget } from '@/database/budget-queries';
 import { useSettings } from '@/features/data/settings-context';
 import { BUDGET_PERIOD_UNITS, type BudgetPeriod } from '@/lib/budgets/budget-period';
 import { hasFinishedPeriod } from '@/lib/budgets/budget-timeline';
 import { useToday } from '@/services/today-provider';
-import { Text } from '@/components/text';
 
 interface ChangeNoticeProps {
   budget: Budget;

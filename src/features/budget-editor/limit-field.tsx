@@ -62,11 +62,10 @@ function PreviousSpending({ form, onUse }: PreviousSpendingProps): ReactNode {
   const scopeText = categoryIds.length > 0 ? ' on this' : '';
 
   return (
-    <View className="-mb-2 min-h-12 flex-row items-center gap-3">
+    <View className="-mb-1 min-h-12 flex-row items-center gap-3">
       {totals && (
         <Text variant="secondary" className="flex-1">
-          You spent {amountText}
-          {scopeText} last {BUDGET_PERIOD_UNITS[period]}.
+          {`Last ${BUDGET_PERIOD_UNITS[period]} you spent ${amountText}${scopeText}.`}
         </Text>
       )}
       {spentMinor > 0 && (

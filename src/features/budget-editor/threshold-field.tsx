@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
@@ -8,12 +7,13 @@ import { useMoneyFormatter } from '@/features/data/use-money-formatter';
 import { calculateThresholdAmount } from '@/lib/budgets/budget-usage';
 
 import { isValidThreshold, MAX_THRESHOLD_PCT, MIN_THRESHOLD_PCT } from './budget-form-schema';
+import { FieldGroup } from './field-group';
 import type { BudgetFormState } from './use-budget-form';
 
 export function ThresholdField({ form }: { form: BudgetFormState }): ReactNode {
   const { thresholdText } = form.values;
   return (
-    <View className="gap-2">
+    <FieldGroup>
       <TextField
         label="Alert me at"
         value={thresholdText}
@@ -31,7 +31,7 @@ export function ThresholdField({ form }: { form: BudgetFormState }): ReactNode {
       {isValidThreshold(thresholdText) && (
         <AlertHint thresholdPct={Number(thresholdText)} limitMinor={form.limitMinor} />
       )}
-    </View>
+    </FieldGroup>
   );
 }
 
@@ -51,7 +51,7 @@ function AlertHint({ thresholdPct, limitMinor }: AlertHintProps): ReactNode {
   return (
     <Text variant="secondary">
       {areNotificationsOff
-        ? `Notifications are off, so the Dashboard tells you at ${levelText}.`
+        ? `Alerts are off. The Dashboard tells you at ${levelText}.`
         : `One alert at ${levelText}, and one at the limit.`}
     </Text>
   );

@@ -80,7 +80,7 @@ function HistoryContent({ history }: { history: BudgetHistory }): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}
         ListHeaderComponent={
-          <View className="gap-3 px-gutter pb-3">
+          <View className="mb-3 gap-3 px-gutter">
             {!budget.active && <InactiveBanner endedOn={budget.endedOn} onResume={togglePaused} />}
             <HistoryHeadline history={history} />
             <HistoryChart history={history} />

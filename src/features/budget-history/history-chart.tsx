@@ -61,8 +61,8 @@ export function HistoryChart({
   }
 
   return (
-    <View className="rounded-card bg-surface pt-1">
-      <View className="mx-3" onLayout={onLayout}>
+    <View className="rounded-card bg-surface px-3.5">
+      <View onLayout={onLayout}>
         <FlatList
           ref={listRef}
           horizontal
@@ -103,7 +103,7 @@ interface ChartFooterProps {
 function ChartFooter({ pages, pageIndex, onPageChange }: ChartFooterProps): ReactNode {
   const isPaged = pages.length > 1;
   return (
-    <View className="min-h-10 flex-row items-center">
+    <View className="-mx-3 min-h-10 flex-row items-center">
       {isPaged && (
         <IconButton
           icon={ChevronLeft}
@@ -117,7 +117,7 @@ function ChartFooter({ pages, pageIndex, onPageChange }: ChartFooterProps): Reac
         variant="caption"
         color="content-muted"
         aria-live="polite"
-        className="flex-1 py-1 text-center"
+        className="pointer-events-none -mx-3 flex-1 py-1 text-center"
       >
         {pageIndex > 0 ? pages[pageIndex]?.title : 'Dashed line: your limit at the time'}
       </Text>

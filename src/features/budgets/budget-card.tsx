@@ -37,7 +37,7 @@ export function BudgetCard({ progress }: { progress: BudgetProgress }): ReactNod
       role="button"
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/budget/${budget.id}`)}
-      className="gap-1.5 rounded-card bg-surface px-4 py-3 active:opacity-70"
+      className="gap-1.5 rounded-card bg-surface px-4 py-3 active:opacity-60"
     >
       <CardLine>
         <Text variant="heading" className="shrink">
@@ -48,15 +48,11 @@ export function BudgetCard({ progress }: { progress: BudgetProgress }): ReactNod
         </Text>
       </CardLine>
       <CardLine>
-        <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
-          <Text variant="subtitle" maxFontSizeMultiplier={MAX_AMOUNT_SCALE}>
-            {formatBaseMoney(progress.spentMinor)}
-          </Text>
-          <Text color="content-muted" className="shrink">
-            of {formatBaseMoney(progress.limitMinor)}
-          </Text>
-        </View>
-        <Text variant="emphasis" color={textColor}>
+        <Text variant="subtitle" maxFontSizeMultiplier={MAX_AMOUNT_SCALE} className="shrink">
+          {formatBaseMoney(progress.spentMinor)}{' '}
+          <Text color="content-muted">of&nbsp;{formatBaseMoney(progress.limitMinor)}</Text>
+        </Text>
+        <Text variant="emphasis" color={textColor} className="ml-auto">
           {pctText}
         </Text>
       </CardLine>
@@ -78,6 +74,6 @@ export function BudgetCard({ progress }: { progress: BudgetProgress }): ReactNod
 /** Two items at opposite edges. The second moves below the first when both do not fit. */
 function CardLine({ children }: PropsWithChildren): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">{children}</View>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">{children}</View>
   );
 }

@@ -88,7 +88,6 @@ function EmptyBudgets(): ReactNode {
     <ScreenScrollView bottomPadding={60}>
       <EmptyState
         icon={Gauge}
-        tone="success"
         title="Set your first budget"
         message="Pick a limit for a week, a month or a year. You'll see what's left, and get a nudge when it's close."
       >

@@ -25,6 +25,7 @@ const RING_WIDTH = 28;
 const INNER_RADIUS = OUTER_RADIUS - RING_WIDTH;
 const DIAMETER = 2 * OUTER_RADIUS;
 const VIEW_BOX = `${-OUTER_RADIUS} ${-OUTER_RADIUS} ${DIAMETER} ${DIAMETER}`;
+const LABEL_WIDTH = 2 * INNER_RADIUS - 16;
 const ICON_SIZE = 16;
 // In radians. A narrower slice has no room for its icon.
 const MIN_ICON_ANGLE = 0.3;
@@ -73,7 +74,7 @@ export function CategoryDonut({ totals }: { totals: readonly CategoryTotal[] }):
         accessible
         role="img"
         aria-label={summary}
-        className="items-center justify-center self-center"
+        className="items-center justify-center"
         style={{ width: DIAMETER, height: DIAMETER }}
       >
         <Svg width={DIAMETER} height={DIAMETER} viewBox={VIEW_BOX}>
@@ -98,13 +99,13 @@ export function CategoryDonut({ totals }: { totals: readonly CategoryTotal[] }):
         {(selectedSlice ? [selectedSlice] : slices).map((slice) => (
           <SliceIcon key={slice.startAngle} slice={slice} />
         ))}
-        <View className="absolute w-[136px]">
+        <View className="absolute" style={{ width: LABEL_WIDTH }}>
           <Text
             variant="secondary"
             color="content-muted"
             numberOfLines={2}
             maxFontSizeMultiplier={1.3}
-            className="px-3 text-center"
+            className="px-3.5 text-center"
           >
             {selectedSlice ? getSliceName(selectedSlice) : 'Spent'}
           </Text>

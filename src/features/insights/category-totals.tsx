@@ -55,9 +55,9 @@ function CategoryTotalRow({ total, sharePct, onPress }: CategoryTotalRowProps): 
     >
       <CategoryTile icon={total.icon} colorHex={total.colorHex} />
       <View className="flex-1 gap-1.5">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <View className="shrink flex-row items-baseline gap-2">
-            <Text variant="emphasis" numberOfLines={2} className="shrink">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="shrink flex-row items-center gap-2">
+            <Text variant="emphasis" className="shrink">
               {total.name}
             </Text>
             <Text variant="secondary" color="content-muted">

@@ -25,7 +25,7 @@ export function ComparisonText({ comparison }: { comparison: MonthComparison }):
         </>
       )}
       {formatMonthName(previousRange.start)}
-      {isMonthToDate && ' by this day'}
+      {isMonthToDate && ' by\u00a0this\u00a0day'}
     </Text>
   );
 }

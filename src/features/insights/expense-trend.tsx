@@ -49,7 +49,7 @@ export function ExpenseTrend({ trend, selectedMonth, onSelect }: ExpenseTrendPro
 
   return (
     <Section title={includesToday && selectedMonth.start <= today ? 'Last six months' : spanText}>
-      <View className="gap-1.5 rounded-card bg-surface p-3">
+      <View className="gap-1.5 rounded-card bg-surface px-2 py-3">
         <View onLayout={onLayout}>
           <BarChart
             width={width}

@@ -79,7 +79,6 @@ function EmptyInsights(): ReactNode {
   return (
     <EmptyState
       icon={ChartPie}
-      tone="success"
       title="See where it goes"
       message="Add a few expenses and they'll appear here by category, month by month."
     >

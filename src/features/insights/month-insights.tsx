@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { RowGroup } from '@/components/row-group';
 import { Section } from '@/components/section';
@@ -23,7 +24,9 @@ export function MonthInsights({ insights, onMonthSelect }: MonthInsightsProps): 
   const { month, categoryTotals, comparison, trend, tagTotals, largestExpenses } = insights;
   return (
     <>
-      <CategoryDonut key={month.start} totals={categoryTotals} />
+      <View className="items-center">
+        <CategoryDonut key={month.start} totals={categoryTotals} />
+      </View>
       {categoryTotals.length === 0 ? (
         <Text color="content-muted" className="text-center">
           No expenses in {formatMonthName(month.start)}. Try another month.

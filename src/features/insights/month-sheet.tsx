@@ -43,7 +43,7 @@ export function MonthSheet({ selectedMonthStart, onSelect, onClose }: MonthSheet
       />
       <View className="flex-row flex-wrap gap-2">
         {monthStarts.map((monthStart) => (
-          <View key={monthStart} className="grow basis-[30%]">
+          <View key={monthStart} className="min-w-[28%] flex-1">
             <Chip
               label={formatShortMonthName(monthStart)}
               accessibilityLabel={formatMonthAndYear(monthStart)}
