@@ -22,7 +22,7 @@ function TestRow({ itemKey }) {
       actions={[{ icon: Archive, label: 'Archive', onPress: onArchive }]}
       onOpenStart={() => {}}
     >
-      <Text>Row</Text>
+      {() => <Text>Row</Text>}
     </SwipeableRow>
   );
 }

@@ -1,12 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  useCallback,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -25,13 +18,15 @@ export interface SwipeAction {
   onPress: () => void;
 }
 
-export interface SwipeableRowProps extends PropsWithChildren {
+export interface SwipeableRowProps {
   /** Identifies the item. The row closes when a recycling list gives it another one. */
   itemKey: string;
   /** The caller also offers these as accessibility actions of children. */
   actions: readonly SwipeAction[];
   /** Called when the row starts to open. closeRow is the same function on every call. */
   onOpenStart: (closeRow: () => void) => void;
+  /** While isOpen, a tap closes the row, so the content should ignore presses. */
+  children: (isOpen: boolean) => ReactNode;
 }
 
 /** Reveals actions when children are dragged to the left. */
@@ -86,7 +81,7 @@ export function SwipeableRow({
         </View>
       )}
     >
-      {children}
+      {children(isOpen)}
     </Swipeable>
   );
 }

@@ -37,7 +37,7 @@ const FIELD_EXPRESSIONS: Record<keyof Transaction, string> = {
   note: 'note',
   receiptImagePath: 'receiptImagePath',
   recurrenceRuleId: 'recurrenceRuleId',
-  archived: "json(iif(archived, 'true', 'false'))",
+  archived: 'archived',
   categoryName: 'categories.name',
   categoryColorHex: 'categories.colorHex',
   categoryIcon: 'categories.icon',
@@ -62,6 +62,7 @@ function parseTransaction(fieldValuesJson: string): Transaction {
     fields[name] = values[index];
   });
   const transaction = fields as Transaction;
+  transaction.archived = Boolean(fields.archived);
   transaction.tagNames.sort();
   return transaction;
 }

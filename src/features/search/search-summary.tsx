@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { FittedText } from '@/components/fitted-text';
@@ -23,9 +24,14 @@ export function SearchSummary({ summary }: { summary: ListSummary }): ReactNode 
         color={balanceMinor > 0 ? 'success-content' : 'content'}
       />
       {incomeMinor > 0 && expenseMinor > 0 && (
-        <Text variant="secondary" color="content-muted">
-          {formatBaseMoney(incomeMinor)}&nbsp;in, {formatBaseMoney(expenseMinor)}&nbsp;out
-        </Text>
+        <View className="flex-row flex-wrap gap-x-3">
+          <Text variant="secondary" color="content-muted">
+            {formatBaseMoney(incomeMinor)} in
+          </Text>
+          <Text variant="secondary" color="content-muted">
+            {formatBaseMoney(expenseMinor)} out
+          </Text>
+        </View>
       )}
     </Card>
   );

@@ -23,7 +23,7 @@ export function ArchivedLine({
       aria-label={`${actionLabel} ${countText}`}
       accessibilityHint="Archived entries always count in totals"
       onPress={() => onChange({ includeArchived: !includeArchived })}
-      className="-mb-2 min-h-12 flex-row items-center gap-2 active:opacity-60"
+      className="-mb-2 min-h-12 flex-row items-center gap-2 pt-2 active:opacity-60"
     >
       <Icon icon={Archive} color="content-muted" size={16} />
       <Text variant="secondary" color="content-muted" className="flex-1">

@@ -35,13 +35,16 @@ export const SwipeableTransactionRow = memo(function SwipeableTransactionRow({
 
   return (
     <SwipeableRow itemKey={transaction.id} actions={actions} onOpenStart={onOpenStart}>
-      <TransactionRow
-        transaction={transaction}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-        }
-      />
+      {(isOpen) => (
+        <TransactionRow
+          transaction={transaction}
+          disabled={isOpen}
+          accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+          }
+        />
+      )}
     </SwipeableRow>
   );
 });

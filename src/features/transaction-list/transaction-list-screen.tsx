@@ -60,7 +60,7 @@ function TransactionListScreen({ isTab }: { isTab: boolean }): ReactNode {
 
   const Header = isTab ? TabHeader : ScreenHeader;
   const titleBar = (
-    <Header title="Transactions">
+    <Header title={isTab ? 'Transactions' : 'Entries'}>
       <HeaderActions isFiltered={hasFilters(params)} onOpenFilters={() => setFilterScope('all')} />
     </Header>
   );

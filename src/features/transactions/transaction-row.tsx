@@ -20,7 +20,7 @@ const AMOUNT_CHARACTER_WIDTH = 9.6;
 
 interface TransactionRowProps extends Pick<
   ListRowProps,
-  'accessibilityActions' | 'onAccessibilityAction'
+  'accessibilityActions' | 'onAccessibilityAction' | 'disabled'
 > {
   transaction: Transaction;
 }
