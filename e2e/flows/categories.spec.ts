@@ -2,9 +2,13 @@ import { expect } from '@playwright/test';
 
 import { pressButton, test } from '../preview';
 
+// The sortable grid accepts a drag only after it has measured its rows.
+const LAYOUT_TIMEOUT_MS = 1500;
 const DRAG_HOLD_MS = 400;
 
 async function dragBy(page, locator, offset) {
+  await locator.waitFor();
+  await page.waitForTimeout(LAYOUT_TIMEOUT_MS);
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.down();

@@ -1,3 +1,5 @@
+import '@test/setup/scroll-view-tag';
+
 import { screen } from '@testing-library/react-native';
 
 import { addTransaction } from '@test/database';
@@ -16,7 +18,7 @@ test('acceptance 9: deleting Food requires a replacement, and its three entries 
   await pressButton('Categories, 8');
   await pressButton('Food');
   await pressButton('Delete category');
-  expect(screen.getByText('Choose a category for its 3 entries.')).toBeOnTheScreen();
+  expect(screen.getByText(/choose a new category for its 3 entries/)).toBeOnTheScreen();
   await pressByRole('radio', 'Home');
   await pressButton('Move and delete');
 

@@ -1,3 +1,5 @@
+import '@test/setup/scroll-view-tag';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setCategoryDeleted } from '@/database/categories';

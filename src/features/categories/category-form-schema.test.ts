@@ -49,13 +49,13 @@ test('the name length is counted in code points', () => {
 
 test('the type error names the budgets that reference the category', () => {
   expect(getErrorMessage({ type: 'income' }, { usage: { budgetNames: ['Lunch', 'Treats'] } })).toBe(
-    "Food can't change type. Take it out of the budgets “Lunch” and “Treats” first.",
+    "Couldn't change the type. Take Food out of the budgets “Lunch” and “Treats” first.",
   );
 });
 
 test('the type error says when the category is the last of its type', () => {
   expect(getErrorMessage({ type: 'income' }, { usage: { isLastOfType: true } })).toBe(
-    "Food can't change type. It's your only expense category, so add another one first.",
+    "Couldn't change the type. It's your only expense category, so add another one first.",
   );
 });
 

@@ -137,7 +137,7 @@ export function CategoryForm({
           <SwitchRow
             icon={Star}
             label="Favourite"
-            description="Comes first when you add an entry"
+            description="Listed first for new entries"
             value={favoriteField.value}
             onChange={favoriteField.onChange}
           />

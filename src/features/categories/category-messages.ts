@@ -21,8 +21,8 @@ export function formatLastOfTypeReason({ type }: Category): string {
 export function formatTypeChangeError({ category, usage }: StoredCategory): string {
   const reason = usage.isLastOfType
     ? formatLastOfTypeReason(category)
-    : `Take it out of ${formatBudgetNames(usage.budgetNames)} first.`;
-  return `${category.name} can't change type. ${reason}`;
+    : `Take ${category.name} out of ${formatBudgetNames(usage.budgetNames)} first.`;
+  return `Couldn't change the type. ${reason}`;
 }
 
 export function createTypeChangeConfirmation(
@@ -39,8 +39,8 @@ export function createTypeChangeConfirmation(
 
 export function formatReplacementPrompt(usage: CategoryUsage, region: Region): string {
   return hasCategorizedRecords(usage)
-    ? `Choose a category for its ${formatUsageCounts(usage, region)}.`
-    : `Choose a category to take its place in ${formatBudgetNames(usage.budgetNames)}.`;
+    ? `To delete it, choose a new category for its ${formatUsageCounts(usage, region)}.`
+    : `To delete it, choose a category to take its place in ${formatBudgetNames(usage.budgetNames)}.`;
 }
 
 export function createDeletionConfirmation(

@@ -74,8 +74,8 @@ function FavoriteToggle({ category }: { category: Category }): ReactNode {
     >
       <Star
         size={22}
-        color={isFavorite ? colors.warning : colors['outline-muted']}
-        fill={isFavorite ? colors.warning : 'none'}
+        color={isFavorite ? colors.content : colors['outline-muted']}
+        fill={isFavorite ? colors.content : 'none'}
       />
     </Pressable>
   );

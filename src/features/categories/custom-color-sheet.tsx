@@ -15,6 +15,7 @@ import { GradientSlider } from './gradient-slider';
 const MAX_HUE = 360;
 const MAX_SATURATION = 100;
 const HUE_STOP_INTERVAL = 20;
+const HUE_TRACK_SATURATION = 65;
 const HEX_DIGITS_PATTERN = /^[\da-f]{6}$/i;
 
 /** The sliders set hue and saturation; lightness is whatever keeps the colour readable. */
@@ -24,7 +25,7 @@ function createSliderColor(hue: number, saturation: number): string {
 
 function createHueTrackColors(): string[] {
   return Array.from({ length: MAX_HUE / HUE_STOP_INTERVAL + 1 }, (_, index) =>
-    createSliderColor(index * HUE_STOP_INTERVAL, MAX_SATURATION),
+    createSliderColor(index * HUE_STOP_INTERVAL, HUE_TRACK_SATURATION),
   );
 }
 
