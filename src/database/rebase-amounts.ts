@@ -4,6 +4,7 @@ import { multiplyRates } from '@/lib/money/conversion';
 import {
   type BaseCurrencyChange,
   rebaseAmount,
+  type RebasedAmount,
   rebaseLimit,
   type SourceAmount,
 } from '@/lib/money/rebase-amount';
@@ -59,6 +60,8 @@ export async function rebaseStoredAmounts(
 }
 
 async function rebaseTransactions(database: Database, change: BaseCurrencyChange): Promise<void> {
+  // Amounts repeat, and decimal arithmetic is the largest JavaScript cost of a row.
+  const resultCache = new Map<string, RebasedAmount>();
   let previousRowid = 0;
   while (true) {
     const rows = await database
@@ -72,8 +75,10 @@ async function rebaseTransactions(database: Database, change: BaseCurrencyChange
     if (!lastRow) return;
 
     const updates = rows.map((row) => {
-      const { rateToBase, baseAmountMinor } = rebaseAmount(row, change);
-      return [row.rowid, rateToBase, baseAmountMinor];
+      const cacheKey = `${row.amountMinor} ${row.currency} ${row.rateToBase}`;
+      const result = resultCache.get(cacheKey) ?? rebaseAmount(row, change);
+      resultCache.set(cacheKey, result);
+      return [row.rowid, result.rateToBase, result.baseAmountMinor];
     });
     await sql`
       UPDATE transactions SET rateToBase = value ->> 1, baseAmountMinor = value ->> 2
