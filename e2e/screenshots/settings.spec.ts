@@ -56,6 +56,7 @@ test('categories', async ({ page }) => {
   await captureScreen(page, 'category-invalid');
   await pressButton(page, 'Custom colour');
   await page.getByRole('textbox', { name: 'Colour code' }).fill('66D9A0');
+  await page.keyboard.press('Enter');
   await captureScreen(page, 'category-custom-color');
   await pressButton(page, 'Use this colour');
   await page.getByRole('radio', { name: 'Piggy bank' }).click();

@@ -6,6 +6,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { ActionBar } from '@/components/action-bar';
 import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
 import { triggerLightHaptic } from '@/components/haptics';
 import { ScreenScrollView } from '@/components/screen-scroll-view';
 import { Section } from '@/components/section';
@@ -70,19 +71,25 @@ export function ConversionForm({ summary }: { summary: ConversionSummary }): Rea
                 onChange={rateField.onChange}
                 errorMessage={fieldState.error?.message}
               />
-              <Text variant="secondary" color="content-muted" className="mt-2">
-                All your totals and budget limits are converted at this one rate. Each entry keeps
-                the amount and currency you entered.
-              </Text>
+              {suggestedRate !== null && !formState.isDirty && (
+                <Text variant="secondary" color="content-muted" className="mt-1.5">
+                  The last {baseCurrency} rate you used. Check that it still holds.
+                </Text>
+              )}
             </Section>
             <Section title="Preview">
               <ConversionPreview summary={summary} rate={rateField.value} />
             </Section>
+            <Text variant="secondary" color="content-muted">
+              All your totals and budget limits are converted at this one rate. Each entry keeps the
+              amount and currency you entered.
+            </Text>
           </>
         ) : (
-          <Text color="content-muted" className="px-4 pt-2 text-center">
-            You have no entries or budgets yet, so there is nothing to convert.
-          </Text>
+          <EmptyState
+            title="Nothing to convert"
+            message={`You have no entries or budgets yet. New ones will be in ${baseCurrency}.`}
+          />
         )}
       </ScreenScrollView>
       <ActionBar>

@@ -4,7 +4,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconTile } from '@/components/icon-tile';
 import { RowGroup } from '@/components/row-group';
@@ -13,8 +13,6 @@ import { ScreenHeader } from '@/components/screen-header';
 import { ScreenScrollView } from '@/components/screen-scroll-view';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-
-const CLOUD_NAME = Platform.OS === 'android' ? 'Google Drive' : 'iCloud';
 
 const SECTIONS = [
   {
@@ -45,7 +43,7 @@ const SECTIONS = [
       {
         icon: Cloud,
         title: 'Backups',
-        body: `While you're signed in, a copy of your data and receipts goes to your own ${CLOUD_NAME}. That account protects it, and we can't see it.`,
+        body: "While you're signed in, a copy of your data and receipts goes to your own cloud storage. Your account there protects it, and we can't see it. Your phone's own backup or transfer can copy your data too.",
       },
       {
         icon: Share,

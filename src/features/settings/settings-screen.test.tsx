@@ -184,3 +184,13 @@ describe('tags', () => {
     expect(screen.getByRole('button', { name: 'Tags, 1' })).toBeVisible();
   });
 });
+
+test('a list of 500 tags renders only its first rows, and search reaches the last', async () => {
+  const tagNames = Array.from({ length: 500 }, (_, index) => `tag ${index + 100}`);
+  await renderApp({ url: '/tags', seed: (database) => addTransaction(database, { tagNames }) });
+  expect(screen.getAllByText('1 entry').length).toBeLessThan(50);
+
+  await typeText('Search tags', '599');
+
+  expect(screen.getByRole('button', { name: 'tag 599, 1 entry' })).toBeOnTheScreen();
+});
