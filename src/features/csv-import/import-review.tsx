@@ -4,6 +4,7 @@ import { ActionBar } from '@/components/action-bar';
 import { Button } from '@/components/button';
 import { ScreenScrollView } from '@/components/screen-scroll-view';
 import { useCloseScreen } from '@/components/use-close-screen';
+import { useDiscardGuard } from '@/components/use-discard-guard';
 import type { CsvOverrides, CsvTable } from '@/lib/csv/csv-types';
 import { formatCount } from '@/lib/text/format-count';
 import { useRegion } from '@/services/region-provider';
@@ -19,7 +20,6 @@ import { PreviewSummary } from './preview-summary';
 import { NewCategories, SampleTransactions } from './preview-transactions';
 import { SkippedRows } from './skipped-rows';
 import type { RateRequirement } from './summarize-import';
-import { useDiscardGuard } from '@/components/use-discard-guard';
 
 interface ImportReviewProps {
   fileName: string;

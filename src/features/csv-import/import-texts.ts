@@ -37,7 +37,10 @@ export const SKIP_EXPLANATIONS: Record<SkipReason, Explanation> = {
     title: 'No date',
     message: 'Every entry needs a date. Planned payments often have none yet.',
   },
-  invalidDate: { title: 'Unreadable date', message: `These dates couldn't be read. ${FIX_HINT}` },
+  invalidDate: {
+    title: 'Unreadable date',
+    message: `A date needs a day, a month and a year. ${FIX_HINT}`,
+  },
   dateOutOfRange: {
     title: 'Date out of range',
     message: "An entry can't be before 1970 or more than a year from today.",

@@ -150,6 +150,13 @@ test.each([
     expected: ['2026-05-14 -1100.00 EUR | Rent | Landlord'],
   },
   {
+    app: 'HomeBank',
+    csv: `
+      date;paymode;info;payee;memo;amount;category;tags
+      14-05-26;1;;Garage;Tyres;-240,00;Car:Repairs;`,
+    expected: ['2026-05-14 -240.00 EUR | Car:Repairs | Garage – Tyres'],
+  },
+  {
     app: 'MoneyWiz',
     csv: `
       sep=,

@@ -166,6 +166,41 @@ test.each([
     expected: ['2026-05-14 -3.10 EUR |  | Bread'],
   },
   {
+    source: 'a spreadsheet with a running total',
+    csv: `
+      Date,Details,Spent,Total
+      2026-05-14,Deposit,500.00,500.00
+      2026-05-15,Bread,3.10,503.10`,
+    expected: ['2026-05-14 -500.00 EUR |  | Deposit', '2026-05-15 -3.10 EUR |  | Bread'],
+  },
+  {
+    source: 'a spreadsheet whose Type column mixes categories with Income',
+    csv: `
+      Date,Type,Amount
+      2026-05-14,Food,3.10
+      2026-05-15,Rent,500.00
+      2026-05-16,Income,900.00`,
+    expected: [
+      '2026-05-14 -3.10 EUR | Food | ',
+      '2026-05-15 -500.00 EUR | Rent | ',
+      '2026-05-16 +900.00 EUR | Income | ',
+    ],
+  },
+  {
+    source: 'a travel log whose currency belongs to its second amount',
+    csv: `
+      Date,Amount (EUR),Amount,Currency
+      2026-05-14,9.20,10.00,USD`,
+    expected: ['2026-05-14 -9.20 EUR |  | '],
+  },
+  {
+    source: 'a spreadsheet whose dates have no year',
+    csv: `
+      Date,Amount
+      14 May,3.10`,
+    expected: ['invalidDate'],
+  },
+  {
     source: 'a spreadsheet with headers in an unlisted language',
     csv: `
       Α/Α;Ημερομηνία;Κατηγορία;Περιγραφή;Ποσό

@@ -43,7 +43,7 @@ const PUNCTUATION_PATTERN = /[-+()'="]/g;
 
 /** Parses a number with its sign, currency and credit or debit mark. Returns null for other text. */
 export function parseAmountCell(text: string): AmountCell | null {
-  if (text.length > MAX_CELL_LENGTH) return null;
+  if (text === '' || text.length > MAX_CELL_LENGTH) return null;
   const match = PLAIN_CELL_PATTERN.exec(text) ?? CELL_PATTERN.exec(normalizeCell(text));
   if (!match) return null;
   const [, prefix = '', digits = '', exponent, suffix = ''] = match;

@@ -4,9 +4,9 @@ import { normalizeSearchText } from '@/lib/text/normalize-text';
 
 import type { DateOrder } from '../csv-types';
 import { memoize } from '../memoize';
-import { findMonthNumber, isDateFiller } from '../vocabulary/date-words';
 import { normalizeCell } from './normalize-cell';
 import { parseTimeCell, type TimeCell } from './time-cell';
+import { findMonthNumber, isDateFiller } from '../vocabulary/date-words';
 
 /** The date in each order, or null where it is not valid. A spelling with one reading repeats it. */
 export type DateReadings = Record<DateOrder, LocalDate | null>;

@@ -3,10 +3,10 @@ import { isCurrencyCode } from '@/lib/money/currencies';
 import { parseAmountCell } from '../cells/amount-cell';
 import { isWrittenDate } from '../cells/date-cell';
 import type { ColumnMapping } from '../csv-types';
-import { getTermKey } from '../vocabulary/term-key';
-import { findTypeByTerm } from '../vocabulary/value-terms';
 import { type ColumnSample, matchesMost } from './column-sample';
 import { getAmountColumn } from './match-headers';
+import { getTermKey } from '../vocabulary/term-key';
+import { findTypeByTerm } from '../vocabulary/value-terms';
 
 /** Completes namedMapping from the columns' content, for a file with unknown headers or none. */
 export function inferColumns(

@@ -1,48 +1,45 @@
 import { isBlankAmount, parseAmountCell } from '../cells/amount-cell';
 import { isWrittenDate, parseDateCell } from '../cells/date-cell';
 import type { ColumnMapping, CsvField, CsvTable } from '../csv-types';
-import { getTermKey } from '../vocabulary/term-key';
-import { findTypeByTerm } from '../vocabulary/value-terms';
 import { type ColumnSample, matchesMost, sampleColumns } from './column-sample';
 import { inferColumns } from './infer-columns';
 import { getAmountColumn, hasRequiredColumns, matchHeaders, parseHeader } from './match-headers';
+import { getTermKey } from '../vocabulary/term-key';
+import { findTypeByTerm, TRANSFER_TERMS } from '../vocabulary/value-terms';
+
+/** Returns the fields of mapping that a combination of columns changes. */
+type MappingRule = (mapping: ColumnMapping, columns: readonly ColumnSample[]) => ColumnMapping;
+
+const MAPPING_RULES: readonly MappingRule[] = [
+  resolveAmountForm,
+  resolveSecondAmount,
+  resolveRate,
+  resolveTypeAsCategory,
+];
+
+const MISSING_COLUMN: ColumnSample = { index: -1, header: '', cells: [], values: [] };
 
 /** Chooses each field's column by its header, or by content when the headers are not enough. */
 export function mapColumns(table: CsvTable): { mapping: ColumnMapping; isInferred: boolean } {
   const columns = sampleColumns(table);
-  const getValues = (index = -1): string[] => columns[index]?.values ?? [];
   const mapping = matchHeaders(table.headers, (field, index) =>
-    isContentSuitable(field, getValues(index)),
+    isContentSuitable(field, getColumn(columns, index)),
   );
-
-  const currencyNamedIndex = columns.find(isCurrencyNamedColumn)?.index;
-  if (getAmountColumn(mapping) === undefined) mapping.amount = currencyNamedIndex;
-  else mapping.baseAmount ??= currencyNamedIndex;
-
-  // An amount beside debit and credit columns repeats them.
-  const hasPair = mapping.debit !== undefined && mapping.credit !== undefined;
-  if (hasPair && getValues(mapping.debit).length + getValues(mapping.credit).length > 0) {
-    mapping.amount = undefined;
-  } else if (mapping.amount !== undefined) {
-    mapping.debit = undefined;
-  }
-
-  // Without a stated target currency, the direction of a rate is unknown.
-  if (mapping.baseCurrency === undefined || mapping.currency === undefined) {
-    mapping.rate = undefined;
-  }
-
-  // "Type" is a payment method on a statement, and a category in a list of unsigned expenses.
-  const amounts = getValues(mapping.amount).map(parseAmountCell);
-  const isUnsigned = amounts.length > 0 && !amounts.some((amount) => amount?.isNegative);
-  if (isUnsigned && mapping.type === undefined) mapping.category ??= mapping.subtype;
-
+  for (const applyRule of MAPPING_RULES) Object.assign(mapping, applyRule(mapping, columns));
   if (hasRequiredColumns(mapping)) return { mapping, isInferred: false };
-  return { mapping: inferColumns(columns, mapping), isInferred: true };
+
+  const inferredMapping = inferColumns(columns, mapping);
+  // With its unreadable dates mapped, a row is reported as invalidDate and not as missingDate.
+  inferredMapping.date ??= matchHeaders(table.headers).date;
+  return { mapping: inferredMapping, isInferred: true };
 }
 
-/** Resolves headers with several meanings: "Valuta" is a currency or a date, "Income" a flag or a sum. */
-function isContentSuitable(field: CsvField, values: readonly string[]): boolean {
+function getColumn(columns: readonly ColumnSample[], index = -1): ColumnSample {
+  return columns[index] ?? MISSING_COLUMN;
+}
+
+/** A header can have two meanings: "Valuta" is a currency or a date, "Income" a flag or a sum. */
+function isContentSuitable(field: CsvField, { header, values }: ColumnSample): boolean {
   switch (field) {
     case 'amount':
       return values.some(parseAmountCell);
@@ -57,13 +54,72 @@ function isContentSuitable(field: CsvField, values: readonly string[]): boolean 
       return !matchesMost(values, isWrittenDate);
     case 'type':
       return values.some((value) => findTypeByTerm(getTermKey(value)));
+    case 'note':
+      // On some statements, "Details" only repeats the sign.
+      return (
+        getTermKey(header) !== 'details' ||
+        !matchesMost(values, (value) => /^(debit|credit)$/i.test(value))
+      );
     default:
       return true;
   }
 }
 
-/** True for a column of amounts whose header is a currency, such as "INR". */
-function isCurrencyNamedColumn({ header, values }: ColumnSample): boolean {
-  const { key, currencyMarker } = parseHeader(header);
-  return key === '' && currencyMarker !== undefined && matchesMost(values, parseAmountCell);
+/** Keeps either the amount or the debit. "Total" beside a debit is a running total. */
+function resolveAmountForm(
+  mapping: ColumnMapping,
+  columns: readonly ColumnSample[],
+): ColumnMapping {
+  if (mapping.amount === undefined || mapping.debit === undefined) return {};
+  const hasValues = [mapping.debit, mapping.credit].some(
+    (index) => getColumn(columns, index).values.length > 0,
+  );
+  const isAmountDerived =
+    mapping.credit !== undefined ||
+    parseHeader(getColumn(columns, mapping.amount).header).key === 'total';
+  return hasValues && isAmountDerived ? { amount: undefined } : { debit: undefined };
+}
+
+/** Assigns a column such as "INR", or a second "Amount", which is in another currency. */
+function resolveSecondAmount(
+  mapping: ColumnMapping,
+  columns: readonly ColumnSample[],
+): ColumnMapping {
+  const secondIndex = columns.find(({ index, header, values }) => {
+    const { key, currencyMarker } = parseHeader(header);
+    const isAmountHeader = key === 'amount' || (key === '' && currencyMarker !== undefined);
+    return index !== mapping.amount && isAmountHeader && matchesMost(values, parseAmountCell);
+  })?.index;
+  if (getAmountColumn(mapping) === undefined) return { amount: secondIndex };
+  if (mapping.amount === undefined) return {};
+
+  const baseAmount = mapping.baseAmount ?? secondIndex;
+  const { currencyMarker } = parseHeader(getColumn(columns, mapping.amount).header);
+  if (baseAmount === undefined || !currencyMarker || mapping.baseCurrency !== undefined) {
+    return { baseAmount };
+  }
+  // The first amount's header names its currency, so the currency column describes the second.
+  return { baseAmount, baseCurrency: mapping.currency, currency: undefined };
+}
+
+/** Without both of its currencies, the direction of a rate is unknown. */
+function resolveRate({ currency, baseCurrency }: ColumnMapping): ColumnMapping {
+  return currency === undefined || baseCurrency === undefined ? { rate: undefined } : {};
+}
+
+/** "Type" is a payment method on a statement, but a category in a list of unsigned expenses. */
+function resolveTypeAsCategory(
+  mapping: ColumnMapping,
+  columns: readonly ColumnSample[],
+): ColumnMapping {
+  if (mapping.category !== undefined || mapping.amount === undefined) return {};
+  const typeIndex = mapping.type ?? mapping.subtype;
+  const isSigned = getColumn(columns, mapping.amount).values.some(
+    (value) => parseAmountCell(value)?.isNegative,
+  );
+  const holdsTypes = matchesMost(
+    getColumn(columns, typeIndex).values.map(getTermKey),
+    (key) => findTypeByTerm(key) ?? TRANSFER_TERMS.has(key),
+  );
+  return isSigned || holdsTypes ? {} : { category: typeIndex };
 }
