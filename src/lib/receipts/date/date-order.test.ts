@@ -11,3 +11,7 @@ test.each([
 ])('locale %s with stated currency %s expects %s', (locale, currency, expectedOrder) => {
   expect(getExpectedDateOrder(locale, currency)).toBe(expectedOrder);
 });
+
+test('expects the year first in Sweden', () => {
+  expect(getExpectedDateOrder('sv-SE')).toBe('yearFirst');
+});

@@ -20,6 +20,10 @@ test.each([
   '18 de marzo de 2026',
   '18 maaliskuuta 2026',
   '18 Mar 14:02',
+  '18/03 14:02',
+  'DATE 180326',
+  '2026年3月18日',
+  '18/03/2569',
 ])('reads the format %j', (text) => {
   expect(readDate(text)).toBe('2026-03-18');
 });
@@ -31,6 +35,10 @@ test.each([
   'l8/O3/2O26',
   '18,03.2026',
   '18/03/2076',
+  '18-03-2)26 14:02',
+  'ThursMar1820267:03PM',
+  'ClosedMar1807:03PM',
+  '441218MAR202644122',
 ])('repairs the misread %j', (text) => {
   expect(readDate(text)).toBe('2026-03-18');
 });
@@ -48,6 +56,18 @@ test('uses the other order when the expected one is in the future', () => {
 
 test('prefers the purchase date to a deadline', () => {
   expect(readDate('Return by 01/04/2026\n18/03/2026')).toBe('2026-03-18');
+});
+
+test('reads an ambiguous date in yearFirst order', () => {
+  expect(readDate('26-03-21', 'yearFirst')).toBe('2026-03-21');
+});
+
+test('prefers the purchase date to a deadline on the same row', () => {
+  expect(readDate('18/03/26 Return by 01/04/26')).toBe('2026-03-18');
+});
+
+test('keeps a legible year before a time', () => {
+  expect(readDate('18/03/2019 14:02')).toBe('2019-03-18');
 });
 
 test('keeps the year of an old receipt', () => {

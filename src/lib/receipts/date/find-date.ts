@@ -7,7 +7,7 @@ import { isWithinOneEdit } from '../text/edit-distance';
 import { compileTerms } from '../text/term-pattern';
 import { OTHER_DATE_TERMS, PURCHASE_DATE_TERMS } from '../vocabulary/date-terms';
 
-interface DateCandidate extends Pick<DateReading, 'order' | 'isWeak'> {
+interface DateCandidate extends Pick<DateReading, 'order' | 'isWeak' | 'prefix'> {
   date: LocalDate;
   /** Days from date to capturedOn. */
   age: number;
@@ -23,6 +23,8 @@ const MAX_RECENT_AGE = 60;
 // An older date is more likely a misread year.
 const MAX_TRUSTED_AGE = 4 * 365;
 const MAX_AGE = 20 * 365;
+// Thai receipts print 2569 for 2026.
+const BUDDHIST_ERA_OFFSET = 543;
 
 const WEIGHTS = {
   isRecent: 4,
@@ -45,8 +47,8 @@ export function findDate(
   const candidates = rows.flatMap(({ text }, rowIndex) =>
     findCandidates(text, capturedOn).map((candidate) => ({ ...candidate, text, rowIndex })),
   );
-  return findMaxBy(candidates, ({ date, age, order, isWeak, text, rowIndex }) => {
-    const label = getLabel(text, rows[rowIndex - 1]?.text ?? '');
+  return findMaxBy(candidates, ({ date, age, order, isWeak, prefix, text, rowIndex }) => {
+    const label = getLabel(prefix, text, rows[rowIndex - 1]?.text ?? '');
     return calculateWeightedSum(WEIGHTS, {
       isRecent: age <= MAX_RECENT_AGE,
       ageInYears: age / 365,
@@ -56,16 +58,21 @@ export function findDate(
       hasOtherLabel: OTHER_DATE_PATTERN.test(label),
       contradictsOrder:
         order !== undefined && expectedOrder !== undefined && order !== expectedOrder,
-      isWeak,
+      // YY/MM/DD is well-formed: contradictsOrder is its only penalty.
+      isWeak: isWeak && order !== 'yearFirst',
       relativePosition: rowIndex / rows.length,
     });
   })?.date;
 }
 
-/** A date alone on its row continues the row above, unless that row has a date of its own. */
-function getLabel(text: string, previousText: string): string {
+/**
+ * Returns prefix from the end of any earlier date. A date alone on its row continues the row above,
+ * unless that row has a date of its own.
+ */
+function getLabel(prefix: string, text: string, previousText: string): string {
   const isAlone = !TIME_PATTERN.test(text) && !/[a-z]{4}/.test(text);
-  return isAlone && !/\d[./-]\d/.test(previousText) ? `${previousText} ${text}` : text;
+  const label = prefix.replace(/^.*\d[./-]\d\d?[./-]\d+/, '');
+  return isAlone && !/\d[./-]\d/.test(previousText) ? `${previousText} ${label}` : label;
 }
 
 /**
@@ -83,7 +90,7 @@ function findCandidates(text: string, capturedOn: LocalDate): DateCandidate[] {
   const hasTrustedDate = strongCandidates.some(({ age }) => age <= MAX_TRUSTED_AGE);
   const captureYear = Number(capturedOn.slice(0, 4));
   const weakCandidates = readings
-    .filter(({ order, year, isWeak }) => !hasTrustedDate || (isWeak && !order && year.length === 2))
+    .filter(({ order }) => !hasTrustedDate || order === 'yearFirst')
     .flatMap((reading) =>
       [String(captureYear), String(captureYear - 1)]
         .filter((year) => canBeYear(reading, year))
@@ -102,11 +109,12 @@ function canBeYear(reading: DateReading, year: string): boolean {
 }
 
 function expandYear(year: string): string {
-  return year.padStart(4, '20');
+  const isBuddhistEra = /^25[5-9]\d$/.test(year);
+  return isBuddhistEra ? String(Number(year) - BUDDHIST_ERA_OFFSET) : year.padStart(4, '20');
 }
 
 function createCandidate(
-  { year, month, day, order, isWeak }: DateReading,
+  { year, month, day, order, isWeak, prefix }: DateReading,
   capturedOn: LocalDate,
   maxAge: number,
 ): DateCandidate | undefined {
@@ -115,5 +123,5 @@ function createCandidate(
     .join('-');
   if (!isLocalDate(date)) return undefined;
   const age = countDays(date, capturedOn) - 1;
-  return age >= MIN_AGE && age <= maxAge ? { date, age, order, isWeak } : undefined;
+  return age >= MIN_AGE && age <= maxAge ? { date, age, order, isWeak, prefix } : undefined;
 }

@@ -48,6 +48,15 @@ test('leaves out text beside the receipt', () => {
   expect(buildRowTexts([...lines, menuLine])).toEqual(expectedTexts);
 });
 
+test('joins adjacent digit groups with a space', () => {
+  const digitGroupLines = [
+    { text: '2', x: 0, y: 0, width: 12, height: 24 },
+    { text: '480,00', x: 24, y: 0, width: 72, height: 24 },
+  ];
+
+  expect(buildRowTexts(digitGroupLines)).toEqual(['2 480,00']);
+});
+
 test('leaves out separator lines', () => {
   expect(buildRowTexts(createLines('Café\n--------\nTotal | 2,00'))).toEqual([
     'cafe',

@@ -6,14 +6,21 @@ import { removeBackground } from './background';
 import { correctOrientation } from './orientation';
 import { NEIGHBOR_COUNT } from './row-alignment';
 import { correctSkew } from './skew';
-import { areStacked, compareBoxes, createTextBoxes, type TextBox } from './text-box';
+import {
+  areStacked,
+  compareBoxes,
+  createTextBoxes,
+  getLeftEdge,
+  getRightEdge,
+  type TextBox,
+} from './text-box';
 import { correctWarp } from './warp';
 
 /** One printed row of the receipt. */
 export interface Row {
   /** From left to right. */
   boxes: TextBox[];
-  /** The text of boxes in lower case without accents, separated by tabs. */
+  /** The text of boxes in lower case without accents. A tab separates boxes, except digit groups. */
   text: string;
   /** Text height as a multiple of the receipt's median. */
   relativeHeight: number;
@@ -26,7 +33,10 @@ interface BoxPair {
   offset: number;
 }
 
+// In text heights.
 const MAX_ROW_OFFSET = 0.6;
+const MAX_DIGIT_GROUP_GAP = 0.8;
+
 const MAX_BOXES_PER_ROW = 12;
 
 // A longer receipt loses boxes from its middle, which holds only items. This bounds the parse time.
@@ -59,9 +69,18 @@ function createRows(boxes: TextBox[]): Row[] {
   const textHeight = calculateMedianHeight(boxes);
   return groupBoxes(boxes).map((rowBoxes) => ({
     boxes: rowBoxes,
-    text: rowBoxes.map(({ text }) => normalizeSearchText(text)).join('\t'),
+    text: rowBoxes
+      .map((box, index) => getSeparator(rowBoxes[index - 1], box) + normalizeSearchText(box.text))
+      .join(''),
     relativeHeight: calculateMedianHeight(rowBoxes) / textHeight,
   }));
+}
+
+/** A recognizer can return the digit groups of "2 480,00" as separate boxes. */
+function getSeparator(left: TextBox | undefined, right: TextBox): string {
+  if (!left) return '';
+  const isAdjacent = getLeftEdge(right) - getRightEdge(left) < MAX_DIGIT_GROUP_GAP * right.height;
+  return isAdjacent && /^\d{1,3}$/.test(left.text) && /^\d{3}\b/.test(right.text) ? ' ' : '\t';
 }
 
 /** Merges the best-aligned pairs first, so that an ambiguous box joins the row with room for it. */

@@ -9,7 +9,10 @@ import { compileTerms } from '../text/term-pattern';
 import { SHARED_HOST_TERMS } from '../vocabulary/merchant-terms';
 
 const SHARED_HOST_PATTERN = compileTerms(SHARED_HOST_TERMS);
-const HOST_PATTERN = /www\. ?([a-z][a-z\d-]+)\.|\b([a-z][a-z\d-]+)\.(?:com|co\.[a-z]{2})\b/g;
+const HOST_PATTERN =
+  /www[.,]\s?([a-z][a-z\d-]*[a-z\d])|\b([a-z][a-z\d-]+)\.(?:com|co\.[a-z]{2})\b/g;
+// After a single word, a number is part of the name: "Bistro 1901".
+const BRANCH_NUMBER_PATTERN = /(?<=\S \S*\p{L})[ -]+\d{4,}$/u;
 
 const HOST_SCORE = 3;
 const MIN_SCORE = 1.5;
@@ -23,7 +26,8 @@ export function findMerchant(rows: Row[]): string | undefined {
     ...hosts.map((name) => ({ name, score: HOST_SCORE })),
   ];
   const best = findMaxBy(candidates, ({ score }) => score);
-  return best && best.score >= MIN_SCORE ? formatName(correctLogo(best.name, hosts)) : undefined;
+  if (!best || best.score < MIN_SCORE) return undefined;
+  return formatName(correctLogo(best.name.replace(BRANCH_NUMBER_PATTERN, ''), hosts));
 }
 
 /** Returns the second-level domain of each web or mail address, with spaces for hyphens. */

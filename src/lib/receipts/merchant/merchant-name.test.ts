@@ -7,6 +7,11 @@ test.each([
   ['Sonnenkorn GmbH & Co. KG', 'Sonnenkorn'],
   ['MERCABUENA, S.A. A-12345678', 'MERCABUENA'],
   ['SERI MURNI SDN BHD (123456-A)', 'SERI MURNI SDN BHD'],
+  ['#5521 Burger Barn', 'Burger Barn'],
+  ['Burger Barn Tel: 555-0101', 'Burger Barn'],
+  ['Burger Barn - 44 Court St', 'Burger Barn'],
+  ['Burger Barn "Best in town"', 'Burger Barn'],
+  ['Burger Barn Welcomes You', 'Burger Barn'],
   ['L U M E N', 'LUMEN'],
   ['Good As New', 'Good As New'],
   ["ROSA'S", "ROSA'S"],
@@ -20,6 +25,7 @@ test.each([
   ["O'HARA & SONS", "O'Hara & Sons"],
   ['THE FOX AND BARREL', 'The Fox and Barrel'],
   ['ÉPICERIE DU PORT', 'Épicerie du Port'],
+  ['DENİZ MARKET', 'Deniz Market'],
   ['McAllen deli', 'McAllen deli'],
 ])('formatName converts %j to %j', (name, expectedName) => {
   expect(formatName(name)).toBe(expectedName);

@@ -19,9 +19,24 @@ const GREETING_PATTERN = compileTerms(GREETING_TERMS);
 const PRONOUN_PATTERN = new RegExp(`^\\s*(?:${compileTerms(PRONOUN_TERMS).source})`);
 const LEGAL_FORM_PATTERN = compileTerms(OMITTED_LEGAL_FORMS);
 const LETTER_SPACING_PATTERN = /(?<!\S)\p{L}(?: \p{L}){3,}(?!\S)/gu;
-// A store number, a company registration number or a phone number, and everything after it.
-const IDENTIFIER_PATTERN =
-  /(?<=\p{L}.*)(?:(?:\bstore ?)?# ?\d|\bstore \d|\((?:co\b|[a-z]{0,3} ?\d{3})|\b\d{5,}-[a-z]\b| 0\d{5,}$|\b\d{3}[ .-]\d{3}[ .-]\d{4}).*$/iu;
+// Each of these ends the name.
+const SUFFIX_PATTERNS = [
+  /(?:\bstore ?)?# ?\d|\bstore \d/,
+  // A company registration number.
+  /\((?:co\b|[a-z]{0,3} ?\d{3})|\b\d{5,}-[a-z]\b| 0\d{5,}$/,
+  // A phone number.
+  /\b\d{3}[ .-]\d{3}[ .-]\d{4}| (?:tel|phone)\W+\d/,
+  // A street address.
+  / - \d+ \p{L}/u,
+  // A quoted slogan.
+  / "\S+ \S+ [^"]+"/,
+  /welcomes ?you|vous ?remercie/,
+];
+const SUFFIX_PATTERN = new RegExp(
+  `(?<=\\p{L}.*)(?:${SUFFIX_PATTERNS.map(({ source }) => source).join('|')}).*$`,
+  'iu',
+);
+const LEADING_STORE_NUMBER_PATTERN = /^# ?\d+/;
 
 /** Removes the greeting, identifiers, legal form and decoration around a name in printed text. */
 export function extractName(printedText: string): ExtractedName {
@@ -34,10 +49,9 @@ export function extractName(printedText: string): ExtractedName {
     greetingEndIndex > 0 &&
     /\p{L}{2}/u.test(remainder) &&
     !PRONOUN_PATTERN.test(foldCharacters(remainder));
-  const fullName = (followsGreeting ? remainder.replace(/!.*/, '') : text).replace(
-    IDENTIFIER_PATTERN,
-    '',
-  );
+  const fullName = (followsGreeting ? remainder.replace(/!.*/, '') : text)
+    .replace(LEADING_STORE_NUMBER_PATTERN, '')
+    .replace(SUFFIX_PATTERN, '');
   const legalFormIndex = findLegalFormIndex(foldCharacters(fullName));
   const name = fullName.slice(0, legalFormIndex).replace(/^[^\p{L}\d(&]+|[^\p{L}\d)&]+$/gu, '');
   return { name, followsGreeting, hasOmittedLegalForm: legalFormIndex !== undefined };
@@ -87,6 +101,6 @@ export function formatName(name: string): string {
       !capitalizedAbbreviations.has(lowerCaseWord);
     return isInitialism
       ? word.toUpperCase()
-      : word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
+      : word.charAt(0).toUpperCase() + word.slice(1).replaceAll('İ', 'i').toLowerCase();
   });
 }

@@ -2,7 +2,7 @@ import { calculateWeightedSum } from '../statistics';
 import { endsWithGreeting } from './merchant-name';
 import { MAX_HEADER_ROW_COUNT, type Segment } from './segments';
 import type { TextKind } from './text-kind';
-import { isGenericName } from './wrapped-names';
+import { isGenericName, removeGenericWords } from './wrapped-names';
 import { compileTerms } from '../text/term-pattern';
 import {
   BUSINESS_TERMS,
@@ -26,6 +26,15 @@ interface Header {
 const BUSINESS_PATTERN = compileTerms(BUSINESS_TERMS);
 const DESCRIPTOR_PATTERN = new RegExp(compileTerms(DESCRIPTOR_TERMS), 'g');
 const RETAINED_LEGAL_FORM_PATTERN = compileTerms(RETAINED_LEGAL_FORMS);
+
+// Text that matches none of these is a fragment of a logo or of the background.
+const NAME_PATTERNS = [
+  /\p{L}{4}|\p{L}{3}\W+\p{L}{3}|\p{L}{2}['’]s/u,
+  // "A&B", "A-B-C"
+  /[\p{Lu}&]{3}|\p{Lu}[.-]\p{Lu}[.-]\p{Lu}/u,
+  // "El Sol", "Pho 21"
+  /^\p{Lu}\p{Ll} \p{Lu}\p{Ll}{2}$|^\p{Lu}\p{Ll}{2} ?\d\d$/u,
+];
 
 // A kind without a score cannot be the merchant.
 const KIND_SCORES: Partial<Record<TextKind, number>> = {
@@ -63,12 +72,14 @@ const POSITION_WEIGHTS = {
 
 const REFERENCE_WEIGHTS = {
   followsGreeting: 3.5,
-  matchesHost: 2.5,
+  matchesHost: 4,
   isFooterCompany: 4.5,
   isRepeated: 1.5,
 };
 
-const MAX_RELATIVE_SIZE = 2.5;
+const MIN_BRAND_KEY_LENGTH = 4;
+const MIN_PARTIAL_KEY_LENGTH = 5;
+const MAX_RELATIVE_SIZE = 2;
 const MAX_ADDRESS_DISTANCE = 4;
 const MAX_CENTERED_OFFSET = 0.25;
 const MAX_RECEIPT_OFFSET = 0.55;
@@ -85,17 +96,16 @@ export function scoreSegments(segments: Segment[], hosts: string[]): MerchantCan
     const isInHeader = segment.rowIndex < header.rowCount;
     const markers = {
       followsGreeting: segment.followsGreeting || endsWithGreeting(segments[index - 1]?.text ?? ''),
-      matchesHost: hostKeys.some((hostKey) =>
-        key.length >= 5 ? hostKey.startsWith(key) : hostKey === key,
-      ),
+      matchesHost: hostKeys.some((hostKey) => isHostOf(hostKey, key)),
       isFooterCompany: !isInHeader && segment.hasOmittedLegalForm,
     };
     const isMarked = Object.values(markers).includes(true) || hasRetainedLegalForm(segment.text);
     if (!isInHeader && !isMarked) return [];
 
+    const brandKey = createBrandKey(segment.text);
     const isRepeated =
-      key.length >= 4 &&
-      keys.some((otherKey, otherIndex) => otherIndex !== index && otherKey.includes(key));
+      brandKey.length >= MIN_BRAND_KEY_LENGTH &&
+      keys.some((otherKey, otherIndex) => otherIndex !== index && otherKey.includes(brandKey));
     const referenceScore = calculateWeightedSum(REFERENCE_WEIGHTS, { ...markers, isRepeated });
     return {
       name: segment.name,
@@ -157,12 +167,25 @@ function createKey(text: string): string {
   return text.replace(/[^a-z\d]/g, '');
 }
 
+/** Other rows often shorten "fernleys restaurant" to "fernleys". */
+function createBrandKey(text: string): string {
+  const key = createKey(text);
+  const shortKey = createKey(removeGenericWords(text));
+  return shortKey.length >= MIN_BRAND_KEY_LENGTH && key.includes(shortKey) ? shortKey : key;
+}
+
+/** A host can add words to the name ("eatfernleys"), and a name can add a branch to the host. */
+function isHostOf(hostKey: string, key: string): boolean {
+  if (Math.min(hostKey.length, key.length) < MIN_PARTIAL_KEY_LENGTH) return hostKey === key;
+  return hostKey.includes(key) || key.startsWith(hostKey);
+}
+
 function hasRetainedLegalForm(text: string): boolean {
   return text.search(RETAINED_LEGAL_FORM_PATTERN) > 3;
 }
 
 function isFragment(name: string): boolean {
-  return !/\p{L}{4}|[\p{Lu}&]{3}|\p{L}{2}['’]s|\p{L}{3}\W+\p{L}{3}/u.test(name);
+  return !NAME_PATTERNS.some((pattern) => pattern.test(name));
 }
 
 function isSentence(name: string): boolean {
@@ -170,7 +193,7 @@ function isSentence(name: string): boolean {
   return name.split(' ').length > 8 || lowerCaseWordCount >= 3;
 }
 
-/** Whether name has a stray symbol, a word that ends in capitals, or a digit inside a word. */
+/** Whether name has a stray symbol, a word that ends in one capital, or a digit inside a word. */
 function isGarbled(name: string): boolean {
-  return /[^\p{L}\d\s&'’.,()/+@!®-]|^\(|\p{Ll}\p{Lu}+(?!\p{L})|\p{L}\d+\p{L}/u.test(name);
+  return /[^\p{L}\d\s&'’".,()/+@!®*·-]|^\(|\p{Ll}\p{Lu}(?!\p{L})|\p{L}\d+\p{L}/u.test(name);
 }

@@ -10,7 +10,8 @@ const LEGAL_FORM_PATTERN = compileTerms(RETAINED_LEGAL_FORMS);
 const OPEN_ENDING_PATTERN = /(?:&|\b(?:and|of|the|de)|\([^)]*)$/;
 const MAX_SIZE_RATIO = 1.35;
 const MIN_LOGO_SIZE = 1.4;
-const MAX_LOGO_LENGTH = 20;
+const MAX_LOGO_SIZE_RATIO = 1.7;
+const MAX_LOGO_ROW_LENGTH = 14;
 
 /** Joins each name that continues on the next row into one segment. */
 export function joinWrappedNames(segments: Segment[]): Segment[] {
@@ -27,6 +28,7 @@ export function joinWrappedNames(segments: Segment[]): Segment[] {
       text: `${previous.text} ${segment.text}`,
       hasOmittedLegalForm: segment.hasOmittedLegalForm,
       rowIndex: segment.rowIndex,
+      relativeSize: Math.max(previous.relativeSize, segment.relativeSize),
     };
   }
   return joinedSegments;
@@ -34,9 +36,11 @@ export function joinWrappedNames(segments: Segment[]): Segment[] {
 
 /** Whether text has only words such as "bar & grill", which do not identify a merchant. */
 export function isGenericName(text: string): boolean {
-  return !/\p{L}{2}|\p{L}&\p{L}/u.test(
-    text.replace(/\([^)]*\)?/g, '').replace(GENERIC_WORD_PATTERN, ''),
-  );
+  return !/\p{L}{2}|\p{L}[&-]\p{L}/u.test(removeGenericWords(text));
+}
+
+export function removeGenericWords(text: string): string {
+  return text.replace(/\([^)]*\)?/g, '').replace(GENERIC_WORD_PATTERN, '');
 }
 
 function isContinuation(upper: Segment, lower: Segment): boolean {
@@ -47,13 +51,22 @@ function isContinuation(upper: Segment, lower: Segment): boolean {
   if (OPEN_ENDING_PATTERN.test(upper.text) || lower.text.startsWith('&')) return true;
   if (startsWithLegalForm(lower.text)) return true;
   if (/^\d/.test(lower.text)) return false;
-  if (isGenericName(upper.text)) return true;
+  if (isStackedLogo(upper, lower)) return true;
 
+  const sizeRatio = upper.relativeSize / lower.relativeSize;
+  if (sizeRatio > MAX_SIZE_RATIO) return false;
+  return isGenericName(upper.text) || (sizeRatio > 1 / MAX_SIZE_RATIO && isGenericName(lower.text));
+}
+
+/** Whether both rows are short, large and in the same letter case. */
+function isStackedLogo(upper: Segment, lower: Segment): boolean {
   const minSize = Math.min(upper.relativeSize, lower.relativeSize);
-  if (Math.max(upper.relativeSize, lower.relativeSize) > MAX_SIZE_RATIO * minSize) return false;
-  const isStackedLogo =
-    minSize >= MIN_LOGO_SIZE && upper.text.length + lower.text.length <= MAX_LOGO_LENGTH;
-  return isStackedLogo || isGenericName(lower.text);
+  return (
+    minSize >= MIN_LOGO_SIZE &&
+    Math.max(upper.relativeSize, lower.relativeSize) <= MAX_LOGO_SIZE_RATIO * minSize &&
+    Math.max(upper.text.length, lower.text.length) <= MAX_LOGO_ROW_LENGTH &&
+    /\p{Ll}/u.test(upper.name) === /\p{Ll}/u.test(lower.name)
+  );
 }
 
 /** Whether text is the end of a name: "(m) sdn bhd", "trading sdn bhd". */

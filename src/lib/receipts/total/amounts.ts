@@ -40,6 +40,8 @@ const WHOLE_AMOUNT_PATTERN =
   /(?<![\d.,])\d+(?=\s?(?:kc|czk|kr|sek|nok|dkk|dhs?)\b)|(?<=(?:\b(?:rs|kr)\.?|₹)\s?)\d+(?![.,]?\d)/g;
 const LEADING_S_PATTERN = /\bs(?=\d*[.,]\d\d)/g;
 const BROKEN_SEPARATOR_PATTERN = /(?<=\d)(?: [.,]\s?|[.,]\s|[.,]{2}|[;·])(?=\d{2,3}(?![.,]?\d))/g;
+// "1, 234.56", and "$10 .80" in two boxes.
+const INNER_SPACE_PATTERN = /(?<=\d,)\s(?=\d{3}\.\d\d)|\t(?<=[$£]\d+\t)(?=\.\d\d)/g;
 const SPACE_GROUPED_PATTERN = /(?<![\d.,])\d{1,3}(?: \d{3})+(?!\d)/g;
 const DASH_FRACTION_PATTERN = /(?<=\d)[.,:]-+(?!\d)/g;
 const BARE_FRACTION_PATTERN = /(?<=^|[\s$£€])\.(?=\d\d(?![.,]?\d))/g;
@@ -81,6 +83,7 @@ export function normalizeAmounts(text: string, format: AmountFormat): string {
   return text
     .replace(DATE_OR_TIME_PATTERN, '#')
     .replace(LEADING_S_PATTERN, format.usesDollarSign ? '$' : '5')
+    .replace(INNER_SPACE_PATTERN, '')
     .replace(BROKEN_SEPARATOR_PATTERN, '.')
     .replace(MISREAD_AMOUNT_PATTERN, replaceMisreadDigits)
     .replace(SPACE_GROUPED_PATTERN, (digits) =>

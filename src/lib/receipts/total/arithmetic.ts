@@ -66,12 +66,6 @@ export function calculateNetPayments(entries: ValuedEntry[]): number[] {
   });
 }
 
-/** Returns the sum of the payments when the bill was split between several. */
-export function calculateSplitPayment(entries: ValuedEntry[]): number | undefined {
-  const payments = entries.filter(({ role, value }) => isPaymentRole(role) && value > 0);
-  return payments.length > 1 ? calculateSum(payments.map(({ value }) => value)) : undefined;
-}
-
 /** Finds each value that is followed by a round amount and the difference, whatever the labels. */
 export function findCashSequences(entries: ValuedEntry[]): { total: number; tender: number }[] {
   return entries.flatMap(({ role, value }, index) => {

@@ -11,6 +11,17 @@ describe('labels', () => {
     expect(findTotal('Tea | 3.10', 'Cake | 5.25', 'TOTAL', '8.35')).toBe('8.35');
   });
 
+  test('takes the only amount from the row above its label', () => {
+    expect(findTotal('Entry Method | 22.14', 'AMOUNT')).toBe('22.14');
+  });
+
+  test.each([
+    ['Total | $1, 234.56', '1234.56'],
+    ['Total | $10 | .80', '10.80'],
+  ])('joins the split amount in %j', (rowText, expectedTotal) => {
+    expect(findTotal(rowText)).toBe(expectedTotal);
+  });
+
   test('separates two labels on one row', () => {
     expect(findTotal('TOTAL | 7.55 | CASH | 10.00')).toBe('7.55');
   });
@@ -38,6 +49,24 @@ describe('arithmetic', () => {
     expect(findTotal('Steak | 25.00', 'Subtotal | 25.00', 'Tax | 2.25', 'Total | ??')).toBe(
       '27.25',
     );
+  });
+
+  test('adds the sales tax when the total is cut off', () => {
+    expect(findTotal('Steak | 25.00', 'Subtotal | 25.00', 'Tax | 2.25')).toBe('27.25');
+  });
+
+  test('does not add VAT when the total is cut off', () => {
+    expect(findTotal('Steak | 24.00', 'Subtotal | 24.00', 'VAT | 4.00')).toBe('24.00');
+  });
+
+  test('takes a net amount that includes the taxes', () => {
+    expect(findTotal('Total | 660.00', 'CGST | 16.50', 'SGST | 16.50', 'Net Amount | 693.00')).toBe(
+      '693.00',
+    );
+  });
+
+  test('takes the payment after a discount below the total', () => {
+    expect(findTotal('Total | 40.00', 'Discount | -10.00', 'Card | 30.00')).toBe('30.00');
   });
 
   test('derives an illegible total from the cash and change', () => {
@@ -78,6 +107,16 @@ describe('tip suggestions', () => {
     ).toBe('50.00');
   });
 
+  test('ignores totals listed with uncommon tip rates', () => {
+    expect(findTotal('Total | 50.00', '17% | 8.50 | Total 58.50', '19% | 9.50 | Total 59.50')).toBe(
+      '50.00',
+    );
+  });
+
+  test('ignores a table with one column for each rate', () => {
+    expect(findTotal('Total | 50.00', 'Tip | 9.00 | 10.00', 'Total | 59.00 | 60.00')).toBe('50.00');
+  });
+
   test('ignores a total on the same row as its tip', () => {
     expect(findTotal('Total | 50.00', 'Tip $9.00 Total $59.00')).toBe('50.00');
   });
@@ -86,6 +125,10 @@ describe('tip suggestions', () => {
 describe('without a total line', () => {
   test('does not take an item that equals the sum of the others', () => {
     expect(findTotal('Bread | 2.00', 'Milk | 3.00', 'Cheese | 5.00')).toBeUndefined();
+  });
+
+  test('does not take a product whose name has a total term', () => {
+    expect(findTotal('Bread | 3.10', 'Total Care Floss | 2.40', 'Cheese | 5.25')).toBeUndefined();
   });
 
   test('does not take a column header for a label', () => {

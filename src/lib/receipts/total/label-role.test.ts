@@ -3,6 +3,8 @@ import { classifyLabel } from './label-role';
 test.each([
   ['total', 'total'],
   ['total incl. gst', 'total'],
+  ['totalinc.service', 'total'],
+  ['bill amount', 'total'],
   ['balance due', 'amountDue'],
   ['total rounded', 'amountDue'],
   ['sub-total', 'subtotal'],

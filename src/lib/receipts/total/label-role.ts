@@ -111,6 +111,11 @@ export function isPaymentRole(role: LabelRole): boolean {
   return role === 'tender' || role === 'card';
 }
 
+/** Whether label has a word that is longer than a currency code, apart from its total term. */
+export function hasWordBesideTotal(label: string): boolean {
+  return /[a-z]{4}/.test(correctSpelling(label).replace(PATTERNS.total, ' '));
+}
+
 /** Separates "total incl. tax" from "total tax", "total savings" and other sums of one part. */
 function qualifyTotal(text: string, role: LabelRole): LabelRole {
   if (EXCLUSIVE_PATTERN.test(text)) return 'net';

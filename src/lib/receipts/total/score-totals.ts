@@ -1,16 +1,10 @@
 import type { Row } from '../layout/rows';
 import { calculateMedian, calculateWeightedSum } from '../statistics';
-import {
-  type AmountEntry,
-  isUnlabelled,
-  selectValuedEntries,
-  type ValuedEntry,
-} from './amount-entries';
+import { type AmountEntry, selectValuedEntries, type ValuedEntry } from './amount-entries';
 import {
   calculateAdjustedSubtotal,
   calculateItemSum,
   calculateNetPayments,
-  calculateSplitPayment,
   calculateTaxTableSums,
   findAdjustments,
   findCashSequences,
@@ -19,7 +13,7 @@ import {
   findTaxExclusiveValues,
 } from './arithmetic';
 import { isPaymentRole, isSumRole, isTotalRole, type LabelRole } from './label-role';
-import { isWithinOneEdit } from '../text/edit-distance';
+import { hasSummary, isTotalMissing } from './summary';
 
 export interface TotalCandidate {
   value: number;
@@ -51,7 +45,6 @@ const PRINT_WEIGHTS = {
   isLargeText: 1,
   isLargestValue: 1,
   isInTotalPosition: 2,
-  resemblesLabelledTotal: 0.75,
   isBelowItemPrices: -2.5,
   isOnlyAdjustment: -2,
   isUnprinted: -1,
@@ -59,12 +52,11 @@ const PRINT_WEIGHTS = {
 
 const ARITHMETIC_WEIGHTS = {
   isNetPayment: 4,
-  isSplitPayment: 1.5,
   startsCashSequence: 2,
   isTenderInCashSequence: -2,
   isAdjustmentResult: 2.5,
   isAdjustedSubtotal: 2,
-  replacesIllegibleTotal: 5,
+  replacesMissingTotal: 5,
   isColumnSum: 1.5,
   isTaxTableSum: 1.5,
   isDerivedTwice: 2,
@@ -80,10 +72,10 @@ const SYMBOL_MISREADS = ['3', '5', '6', '8'];
 
 /** Scores each printed or derived value by the evidence that it is the amount paid. */
 export function scoreTotals(allEntries: AmountEntry[], rows: Row[]): TotalCandidate[] {
+  if (!hasSummary(allEntries)) return [];
   const entries = selectValuedEntries(allEntries);
-  if (!hasSummary(entries)) return [];
   const scorePrint = createPrintScorer(entries, rows);
-  const scoreArithmetic = createArithmeticScorer(entries, hasIllegibleTotal(allEntries));
+  const scoreArithmetic = createArithmeticScorer(entries, isTotalMissing(allEntries));
   const values = new Set([
     ...entries.map(({ value }) => value),
     ...calculateNetPayments(entries),
@@ -95,28 +87,10 @@ export function scoreTotals(allEntries: AmountEntry[], rows: Row[]): TotalCandid
   });
 }
 
-/** Whether entries are more than a list of items, whose last rows the photo may have cut off. */
-function hasSummary(entries: ValuedEntry[]): boolean {
-  const columnSums = findColumnSums(entries);
-  return entries.some((entry, index) => {
-    const { role, value } = entry;
-    if (isSumRole(role) || isPaymentRole(role) || role === 'change' || role === 'tax') return true;
-    if (isUnlabelled(entry)) return entries.length === 1 || columnSums.includes(value);
-    return columnSums.includes(value) && entries[index + 1]?.value === value;
-  });
-}
-
-function hasIllegibleTotal(entries: AmountEntry[]): boolean {
-  const subtotalIndex = entries.findLastIndex(({ role }) => role === 'subtotal');
-  const totals = entries.slice(subtotalIndex + 1).filter(({ role }) => isTotalRole(role));
-  return totals.length > 0 && totals.every(({ values }) => values.length === 0);
-}
-
 /** Scores how a value is printed: its labels, size and position. */
 function createPrintScorer(entries: ValuedEntry[], rows: Row[]): Scorer {
   const getValues = (hasRole: (role: LabelRole) => boolean): number[] =>
     entries.filter(({ role }) => hasRole(role)).map(({ value }) => value);
-  const labelledTotals = getValues(isTotalRole);
   const medianPrice = calculateMedian(getValues((role) => role === 'item'));
   const largestValue = Math.max(...getValues((role) => role !== 'tender' && role !== 'change'));
   const paymentRowIndex = findPaymentRowIndex(entries);
@@ -134,10 +108,6 @@ function createPrintScorer(entries: ValuedEntry[], rows: Row[]): Scorer {
       ),
       isLargestValue: value === largestValue,
       isInTotalPosition: value === positionalTotal?.value,
-      resemblesLabelledTotal:
-        !roles.includes('item') &&
-        !labelledTotals.includes(value) &&
-        labelledTotals.some((total) => isWithinOneEdit(String(total), String(value))),
       isBelowItemPrices: value < medianPrice,
       isOnlyAdjustment: roles.length > 0 && scoredRoleCount === 0 && !roles.includes('item'),
       isUnprinted: occurrences.length === 0,
@@ -146,10 +116,9 @@ function createPrintScorer(entries: ValuedEntry[], rows: Row[]): Scorer {
 }
 
 /** Scores how a value fits the receipt's sums. */
-function createArithmeticScorer(entries: ValuedEntry[], isTotalIllegible: boolean): Scorer {
+function createArithmeticScorer(entries: ValuedEntry[], lacksTotal: boolean): Scorer {
   const adjustments = findAdjustments(entries);
   const netPayments = calculateNetPayments(entries);
-  const splitPayment = calculateSplitPayment(entries);
   const cashSequences = findCashSequences(entries);
   const adjustedSubtotal = calculateAdjustedSubtotal(entries);
   const columnSums = [...findColumnSums(entries), calculateItemSum(entries)];
@@ -165,8 +134,8 @@ function createArithmeticScorer(entries: ValuedEntry[], isTotalIllegible: boolea
     .filter(
       ({ base, result }) =>
         !isTotalRole(base.role) ||
-        isTotalRole(result.role) ||
-        result.role === 'genericAmount' ||
+        isSumRole(result.role) ||
+        isPaymentRole(result.role) ||
         netPayments.includes(result.value),
     )
     .map(({ base }) => base.value)
@@ -175,13 +144,12 @@ function createArithmeticScorer(entries: ValuedEntry[], isTotalIllegible: boolea
   return (value, occurrences) =>
     calculateWeightedSum(ARITHMETIC_WEIGHTS, {
       isNetPayment: netPayments.includes(value),
-      isSplitPayment: value === splitPayment,
       startsCashSequence: cashSequences.some(({ total }) => total === value),
       isTenderInCashSequence: cashSequences.some(({ tender }) => tender === value),
       isAdjustmentResult: adjustments.some(({ result }) => result.value === value),
       isAdjustedSubtotal: value === adjustedSubtotal,
-      replacesIllegibleTotal:
-        (isTotalIllegible || misreadTotal !== undefined) && value === adjustedSubtotal,
+      replacesMissingTotal:
+        (lacksTotal || misreadTotal !== undefined) && value === adjustedSubtotal,
       isColumnSum: columnSums.includes(value),
       isTaxTableSum: taxTableSums.includes(value),
       isDerivedTwice: netPayments.includes(value) && billSums.includes(value),

@@ -5,7 +5,7 @@ import { compileTerms } from '../text/term-pattern';
 import { TIP_SUGGESTION_TERMS } from '../vocabulary/adjustment-terms';
 
 const HEADER_PATTERN = compileTerms(TIP_SUGGESTION_TERMS);
-const TIP_RATE_PATTERN = /(?<![\d.,])(1[0258]|2[0-5]|30)(?:\.0+)?\s?%/;
+const TIP_RATE_PATTERN = /(?<![\d.,])(1\d|2[0-5]|30)(?:\.0+)?\s?%/;
 const MAX_ROW_DISTANCE = 2;
 
 /** Removes the tips, and the totals including them, that a bill proposes below its own sum. */
@@ -23,16 +23,13 @@ export function removeTipSuggestions(entries: AmountEntry[], rows: Row[]): Amoun
       : undefined,
   );
 
-  // A real tip and the total that includes it are on separate rows.
-  const combinedRowIndexes = entries
-    .filter(({ role, rowIndex }, index) => {
-      const previous = entries[index - 1];
-      return isTotalRole(role) && previous?.rowIndex === rowIndex && /tip/.test(previous.label);
-    })
-    .map(({ rowIndex }) => rowIndex);
+  const suggestedRowIndexes = entries.flatMap((entry, index) => {
+    const previous = entries[index - 1];
+    return previous && isSuggestedTotal(entry, previous) ? [previous.rowIndex, entry.rowIndex] : [];
+  });
 
   return entries.filter(({ rowIndex, role }) => {
-    if (combinedRowIndexes.includes(rowIndex)) return false;
+    if (suggestedRowIndexes.includes(rowIndex)) return false;
     const rate = rates[rowIndex];
     if (rate === undefined)
       return isTotalRole(role) || !HEADER_PATTERN.test(rows[rowIndex]?.text ?? '');
@@ -45,4 +42,11 @@ export function removeTipSuggestions(entries: AmountEntry[], rows: Row[]): Amoun
       .some((otherRate) => otherRate !== undefined && otherRate !== rate);
     return !hasHeader && !hasOtherRate;
   });
+}
+
+/** A real tip and the total that includes it are on separate rows, with one amount each. */
+function isSuggestedTotal(entry: AmountEntry, previous: AmountEntry): boolean {
+  if (!isTotalRole(entry.role) || !/tip|gratuity/.test(previous.label)) return false;
+  const hasColumns = previous.values.length > 1 && entry.values.length > 1;
+  return hasColumns || previous.rowIndex === entry.rowIndex;
 }

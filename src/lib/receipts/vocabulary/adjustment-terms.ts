@@ -2,9 +2,9 @@
 
 export const TAX_TERMS = `*tax, taxes, tax total, tax amount, tax amt, tax due, tax incl, tx, txtl,
   vat, total vat, vat total, vat amount, *gst*, hst, pst, qst, sst, tps, tvq, *mwst*, must, ust,
-  steuer, mehrwertst, *tva, taxe, iva, total iva, igic, impuesto, imposto, tributos, cuota,
-  imposta, btw, ptu, suma ptu, podatek, dph, *moms*, mva, alv, vsk, cukai, pajak, ppn, pb, pbi,
-  pjk, p rest, afa, pdv, ddv, *kdv`;
+  steuer, mehrwertst, *tva, taxe, iva, total iva, igic, impuesto, imposto, tributos, cuota, imposta,
+  btw, ptu, suma ptu, podatek, dph, *moms*, mva, alv, vsk, cukai, pajak, ppn, pb, pbi, pjk, p rest,
+  afa, pdv, ddv, *kdv`;
 
 export const SURCHARGE_TERMS = `tip, tips, tip amount, total tip, serv charge, gratuity, grat,
   service, serv, svc*, srv*, s c, s charge, surcharge, delivery, shipping, fee, fees, donation,
@@ -20,6 +20,6 @@ export const DISCOUNT_TERMS = `discount, disc, dsc, total disc, saving, *saved, 
   korting, voordeel, bespaar, opust*, upust, sleva, slevy, usetril, alennus, diskaun, diskon,
   potongan, hemat, jimat`;
 
-export const ROUNDING_TERMS = `rounding, rounded, round, round off, rnd, adj, adjust, rundung,
-  arrondi, redondeo, arredond, arrotond, afronding, zaokr*, avrund, afrund, utjamning, pyoristys,
-  pembulatan, pelarasan, penggenapan, bundar`;
+export const ROUNDING_TERMS = `rounding, rounded, round, round off, r off, rnd, adj, adjust,
+  rundung, arrondi, redondeo, arredond, arrotond, afronding, zaokr*, avrund, afrund, utjamning,
+  pyoristys, pembulatan, pelarasan, penggenapan, bundar`;

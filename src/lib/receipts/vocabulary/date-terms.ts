@@ -22,7 +22,8 @@ export const PURCHASE_DATE_TERMS = `date*, dt, datum, fecha, data, dato, paiva*,
 
 /** Introduces a deadline, or the start of a stay or a membership. */
 export const OTHER_DATE_TERMS = `exp, expir*, valid*, until, thru, through, before, return,
-  exchange, refund, ends, redeem, enter by, use by, due, since, dob, birth, next, warranty,
-  arrival, check in, entry, gultig, bis, umtausch, einfahrt, anreise, jusqu*, valable, avant,
-  entree, hasta, caduc*, vence, vencim, entrada, ate, entro, scadenza, fino al, geldig, ruilen,
-  wazn*, platnost, giltig, gyldig, oppet kop, voimassa, hingga, sampai, berlaku, tamat`;
+  exchange, refund, ends, redeem, enter by, use by, due, since, dob, birth, next, warranty, ready,
+  promised, expected, last day, up to, arrival, check in, entry, gultig, bis, umtausch, einfahrt,
+  anreise, jusqu*, valable, avant, entree, hasta, caduc*, vence, vencim, entrada, ate, entro,
+  scadenza, fino al, geldig, ruilen, wazn*, platnost, giltig, gyldig, oppet kop, voimassa, hingga,
+  sampai, berlaku, tamat`;

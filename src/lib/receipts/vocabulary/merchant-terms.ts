@@ -1,7 +1,7 @@
 // Terms in and around a merchant's name. The syntax is described at compileTerms.
 
 /** Legal forms that are left out of the name. */
-export const OMITTED_LEGAL_FORMS = `ltd, limited, llc, llp, inc, plc, pty, pte, pvt, *gmbh*, mbh,
+export const OMITTED_LEGAL_FORMS = `*ltd, limited, *llc, llp, inc, plc, pty, pte, pvt, *gmbh*, mbh,
   ag, kg, ohg, e k, gbr, sarl, s a r l, s a s, eurl, s a, s l, s l u, s a u, lda, ltda, unipessoal,
   s r l, s n c, b v, n v, vof, bvba, sp z o o, sp j, s r o, spol, a s, ab, aps, asa, oy, oyj, kft,
   zrt, d o o`;
@@ -11,12 +11,12 @@ export const RETAINED_LEGAL_FORMS = '*sdn bhd, sdn*, *bhd, berhad, s b, plt, ent
 
 export const BUSINESS_TERMS = `restaurant, restoran, ristorante, restaurace, restauracja, cafe,
   caffe, coffee, bar, grill*, pub, inn, tavern, bistro, brasserie, diner, kitchen, cuisine, deli,
-  pizza*, pizzeria, trattoria, osteria, taqueria, cantina, sushi, burger, bbq, steakhouse, house,
-  seafood, buffet, lounge, brewing, brewery, bakery, backerei, boulangerie, pastelaria, padaria,
-  market, *markt, *mart, marche, mercado, mercato, foods, grocer, superstore, stores, shop,
-  pharmacy, pharmacie, farmacia, apothe, apotek, apteka, lekarna, drogerie, hardware, books,
-  stationery, hotel, parking, tankstelle, gasthaus, gasthof, trading, company, co, kedai, pasar*,
-  syarikat, perniagaan, toko, warung`;
+  delicatessen, eatery, creamery, liquors, pizza*, pizzeria, trattoria, osteria, taqueria, cantina,
+  sushi, burger, bbq, steakhouse, house, seafood, buffet, lounge, brewing, brewery, bakery,
+  backerei, boulangerie, pastelaria, padaria, market, *markt, *mart, marche, mercado, mercato,
+  foods, grocer, superstore, stores, shop, pharmacy, pharmacie, farmacia, apothe, apotek, apteka,
+  lekarna, drogerie, hardware, books, stationery, hotel, parking, tankstelle, gasthaus, gasthof,
+  trading, company, co, kedai, pasar*, syarikat, perniagaan, toko, warung`;
 
 /** With business terms, these form a description rather than a name: "Authentic Thai Cuisine". */
 export const DESCRIPTOR_TERMS = `authentic, fine, dining, family, fresh, food, american, asian,

@@ -18,7 +18,7 @@ export const AMOUNT_DUE_TERMS = {
 };
 
 export const TOTAL_TERMS = {
-  english: '*total*, ^tot, ttl, ^tl$',
+  english: '*total*, ^tot, ttl, ^tl$, bill amount, gross amount',
   german: '*summe, summe eur, gesamt',
   dutch: 'totaal',
   polish: 'suma, suma pln, razem',
@@ -64,12 +64,12 @@ export const NET_TERMS = `net, netto*, neto, ht, total ht, htva, hors taxe, base
 export const SECTION_TERMS = `food*, bar total, drink*, beverage, bev, liquor, wine, beer, bar,
   grocery, seat, guest, supplies, dept, gross`;
 
-export const INCLUSIVE_TERMS = `inc, *incl*, *inkl*, inc gst, inc vat, inc tax, with, *w tax,
+export const INCLUSIVE_TERMS = `*inc, *incl*, *inkl*, inc gst, inc vat, inc tax, with, *w tax,
   *after*, ttc, tvac, mit, avec, con, com, c iva, met, med, vcetne, vc, s dph, termasuk, setelah,
   compris`;
 
-export const EXCLUSIVE_TERMS = `ex, *excl*, *exkl*, *ekskl*, before, pre tax, without, w o, ohne,
-  sans, sin, sem, s iva, senza, zonder, bez, utan, uten, uden, sebelum`;
+export const EXCLUSIVE_TERMS = `ex, *ex vat, *ex tax, *excl*, *exkl*, *ekskl*, before, pre tax,
+  without, w o, ohne, sans, sin, sem, s iva, senza, zonder, bez, utan, uten, uden, sebelum`;
 
 /** Next to a total term, marks a number without decimals as a count. */
 export const COUNT_TERMS = `*item*, itm*, *qty*, quantit, number, count, pcs, units, sold, no,
