@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface FieldErrorProps {
   message: string | undefined;
@@ -9,9 +9,7 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, className }: FieldErrorProps): ReactNode {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

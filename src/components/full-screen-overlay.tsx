@@ -1,12 +1,10 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ANIMATION_DURATION_MS } from '@/theme/tokens';
-
 import { useOverlay } from './overlay-stack';
+import { SHARED_MODAL_PROPS, usePresentedModal } from './use-presented-modal';
 
-const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 const SNAP_POINTS = ['100%'];
 
 /**
@@ -18,23 +16,13 @@ export function FullScreenOverlay({
   children,
 }: PropsWithChildren<{ onClose: () => void }>): ReactNode {
   const isTopmost = useOverlay(true, onClose);
-  const modalRef = useRef<BottomSheetModal>(null);
-
-  useEffect(() => {
-    const modal = modalRef.current;
-    modal?.present();
-    return () => modal?.dismiss();
-  }, []);
+  const modalRef = usePresentedModal();
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      stackBehavior="push"
+      {...SHARED_MODAL_PROPS}
       snapPoints={SNAP_POINTS}
-      animationConfigs={ANIMATION_CONFIG}
       enableDynamicSizing={false}
       enableContentPanningGesture={false}
       backgroundComponent={null}

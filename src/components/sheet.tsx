@@ -6,18 +6,17 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/theme/theme-provider';
-import { ANIMATION_DURATION_MS } from '@/theme/tokens';
 
 import { IconButton } from './icon-button';
 import { useOverlay } from './overlay-stack';
 import { Text } from './text';
+import { SHARED_MODAL_PROPS, usePresentedModal } from './use-presented-modal';
 
-const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 const FULL_HEIGHT_SNAP_POINTS = ['92%'];
 
 export const IsInSheetContext = createContext(false);
@@ -36,16 +35,9 @@ export interface SheetProps extends PropsWithChildren {
  * of a text input in a child component, or leave the input uncontrolled.
  */
 export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps): ReactNode {
-  const modalRef = useRef<BottomSheetModal>(null);
+  const modalRef = usePresentedModal();
   const insets = useSafeAreaInsets();
   const isTopmost = useOverlay(true, onClose);
-
-  useEffect(() => {
-    const modal = modalRef.current;
-    modal?.present();
-    // The library's own close on unmount can be cancelled by the keyboard hiding; dismiss cannot.
-    return () => modal?.dismiss();
-  }, []);
 
   function handleDismiss(): void {
     // The library also reports the end of the closing animation that follows an unmount.
@@ -75,17 +67,12 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
-      // When the sheet itself is accessible, iOS hides its content from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      stackBehavior="push"
+      {...SHARED_MODAL_PROPS}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      animationConfigs={ANIMATION_CONFIG}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

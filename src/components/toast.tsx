@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { ANIMATION_DURATION_MS } from '@/theme/tokens';
 import { Icon } from './icon';
 import { Text } from './text';
 import { type LinkAction, TextLink } from './text-link';
+import { useAnnouncement } from './use-announcement';
 
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 7000;
@@ -34,11 +35,11 @@ export function Toast({
   // where the keyboard cannot cover it.
   const position = isError ? { top: insets.top + 60 } : { bottom: insets.bottom + BOTTOM_OFFSET };
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(onDismiss, timeoutMs);
     return () => clearTimeout(timer);
-  }, [message, onDismiss, timeoutMs]);
+  }, [onDismiss, timeoutMs]);
 
   return (
     <Animated.View

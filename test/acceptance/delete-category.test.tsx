@@ -1,5 +1,3 @@
-import '@test/setup/scroll-view-tag';
-
 import { screen } from '@testing-library/react-native';
 
 import { addTransaction } from '@test/database';

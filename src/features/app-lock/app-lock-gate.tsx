@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { AppState, View, type ViewStyle } from 'react-native';
 
+import { IsContentHiddenContext } from '@/components/use-announcement';
 import { useServices } from '@/services/services-context';
 
 import { createAppLock } from './app-lock';
@@ -47,7 +48,7 @@ export function AppLockGate({ onReady, children }: AppLockGateProps): ReactNode 
         collapsable={false}
         style={isHidden ? HIDDEN_STYLE : VISIBLE_STYLE}
       >
-        {children}
+        <IsContentHiddenContext value={isHidden}>{children}</IsContentHiddenContext>
       </View>
       {isHidden && <LockOverlay state={state} onUnlock={appLock.requestUnlock} />}
     </AppLockContext>

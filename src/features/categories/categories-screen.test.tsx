@@ -1,5 +1,3 @@
-import '@test/setup/scroll-view-tag';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setCategoryDeleted } from '@/database/categories';

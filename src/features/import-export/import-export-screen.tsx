@@ -15,12 +15,10 @@ import { useCsvFilePicker } from '@/features/csv-import/use-csv-file-picker';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
 
 import { TaskCard } from './task-card';
-import { useCsvCacheCleanup } from './use-csv-cache-cleanup';
 
 export function ImportExportScreen(): ReactNode {
   const query = useDatabaseQuery(['imports'], listImports);
   const picker = useCsvFilePicker((file) => router.navigate({ pathname: '/import', params: file }));
-  useCsvCacheCleanup();
 
   return (
     <Screen>

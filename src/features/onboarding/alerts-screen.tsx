@@ -10,6 +10,7 @@ import { IconTile } from '@/components/icon-tile';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Text } from '@/components/text';
+import { runWithoutLocking } from '@/features/app-lock/run-without-locking';
 import { useOperation } from '@/features/data/use-operation';
 import { isCurrencyCode } from '@/lib/money/currencies';
 import { useRegion } from '@/services/region-provider';
@@ -26,7 +27,8 @@ export function AlertsScreen(): ReactNode {
   const onboarding = useOperation({
     operation: async ({ database, notifications }, notificationsOn: boolean) => {
       // Neither a refusal nor a failed request blocks onboarding; Settings shows the outcome.
-      if (notificationsOn) await Promise.allSettled([notifications.requestPermission()]);
+      if (notificationsOn)
+        await Promise.allSettled([runWithoutLocking(() => notifications.requestPermission())]);
       await completeOnboarding(database, {
         baseCurrency,
         weekStart: region.weekStart,

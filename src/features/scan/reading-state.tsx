@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
+import { useAnnouncement } from '@/components/use-announcement';
 import { ReceiptImage } from '@/features/receipts/receipt-image';
 import { useTheme } from '@/theme/theme-provider';
 
@@ -17,9 +18,7 @@ interface ReadingStateProps {
 
 export function ReadingState({ imageUri, onCancel }: ReadingStateProps): ReactNode {
   const { colors } = useTheme();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(STATUS_TEXT);
-  }, []);
+  useAnnouncement(STATUS_TEXT);
 
   return (
     <ScanLayout

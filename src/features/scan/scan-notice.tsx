@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -10,7 +9,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ScreenScrollView } from '@/components/screen-scroll-view';
-import { useToast } from '@/components/toast-provider';
+import { useSystemSettings } from '@/components/use-system-settings';
 
 import type { CameraPermission } from './camera';
 
@@ -63,17 +62,8 @@ export function ScanNotice({
   onOpenLibrary,
   onManualEntry,
 }: ScanNoticeProps): ReactNode {
-  const { showToast } = useToast();
+  const openSystemSettings = useSystemSettings();
   const canRequestPermission = reason === 'undetermined' || reason === 'denied';
-
-  function handleOpenSettings(): void {
-    openSettings().catch(() =>
-      showToast({
-        message: "Couldn't open Settings. Open it from your home screen.",
-        isError: true,
-      }),
-    );
-  }
 
   return (
     <ScreenScrollView bottomPadding={0}>
@@ -92,7 +82,7 @@ export function ScanNotice({
             icon={Settings}
             label="Open Settings"
             variant="secondary"
-            onPress={handleOpenSettings}
+            onPress={openSystemSettings}
           />
         )}
         {(reason === 'camera-error' || reason === 'image-error') && (

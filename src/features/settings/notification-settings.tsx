@@ -1,10 +1,10 @@
-import { openSettings } from 'expo-linking';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/banner';
 import { SwitchRow } from '@/components/switch-row';
+import { useSystemSettings } from '@/components/use-system-settings';
 import { updateSettings } from '@/database/settings';
 import { runWithoutLocking } from '@/features/app-lock/run-without-locking';
 import { useNotificationPermission } from '@/features/budget-alerts/use-notification-permission';
@@ -40,10 +40,7 @@ export function NotificationPermissionBanner(): ReactNode {
   const { notificationsOn } = useSettings();
   const permission = useNotificationPermission();
   const toggle = useNotificationToggle();
-  const systemSettings = useOperation({
-    operation: () => openSettings(),
-    errorMessage: "Couldn't open your phone's Settings. Open them from your home screen.",
-  });
+  const openSystemSettings = useSystemSettings();
   if (!notificationsOn || permission === undefined || permission === 'granted') return null;
 
   return (
@@ -54,7 +51,7 @@ export function NotificationPermissionBanner(): ReactNode {
       message="Until you allow them, budget alerts show on the Dashboard."
       actions={[
         permission === 'denied'
-          ? { label: 'Open Settings', onPress: systemSettings.run }
+          ? { label: 'Open Settings', onPress: openSystemSettings }
           : { label: 'Allow notifications', onPress: () => toggle.run(true) },
       ]}
     />

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAutomaticBackup } from '@/features/backup/use-automatic-backup';
 import { useNotificationTaps } from '@/features/budget-alerts/use-notification-taps';
+import { useCsvCacheCleanup } from '@/features/import-export/use-csv-cache-cleanup';
 import { useReceiptStartup } from '@/features/receipts/use-receipt-startup';
 import { useDueTransactions } from '@/features/recurrence/use-due-transactions';
 import { ANIMATION_DURATION_MS } from '@/theme/tokens';
@@ -23,6 +24,7 @@ export function MainNavigator(): ReactNode {
   useDueTransactions();
   useNotificationTaps();
   useReceiptStartup();
+  useCsvCacheCleanup();
   useAutomaticBackup();
 
   return (

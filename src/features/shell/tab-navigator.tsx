@@ -41,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           label={label}
           icon={icon}
           isSelected={name === selectedName}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => navigation.navigate(name, undefined, { merge: true })}
         />
       ))}
     </View>

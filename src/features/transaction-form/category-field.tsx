@@ -30,6 +30,7 @@ export const CategoryField = memo(function CategoryField({
   onChange,
 }: CategoryFieldProps): ReactNode {
   const rowRef = useRef<ScrollView>(null);
+  const knownCategoriesRef = useRef(categories);
   const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const favoritesFirst = categories
@@ -40,6 +41,14 @@ export const CategoryField = memo(function CategoryField({
   useEffect(() => {
     rowRef.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) });
   }, [selectedOffset]);
+
+  // Selects a category that the owner has just created with the New chip.
+  useEffect(() => {
+    const knownIds = knownCategoriesRef.current.map(({ id }) => id);
+    knownCategoriesRef.current = categories;
+    const newCategory = categories.find(({ id }) => !knownIds.includes(id));
+    if (newCategory?.type === type) onChange(newCategory.id);
+  }, [categories, onChange, type]);
 
   return (
     <>

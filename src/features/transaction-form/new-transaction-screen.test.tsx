@@ -148,6 +148,16 @@ describe('category', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a category');
   });
 
+  test('is selected after it is created with the New chip', async () => {
+    await renderQuickAdd();
+
+    await pressButton('New category');
+    await typeText('Name', 'Pets');
+    await pressButton(/^(Add|Save) category/);
+
+    expect(screen.getByRole('button', { name: 'Pets' })).toBeSelected();
+  });
+
   test('lists favourites first', async () => {
     await renderQuickAdd({
       seed: (database) =>

@@ -1,11 +1,12 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/banner';
 import { Chip } from '@/components/chip';
 import { Text } from '@/components/text';
 import type { Tone } from '@/components/tone';
+import { useAnnouncement } from '@/components/use-announcement';
 import type { Category } from '@/database/categories';
 import { evaluateAmountExpression } from '@/lib/money/amount-expression';
 import { formatDecimal } from '@/lib/money/format-money';
@@ -35,9 +36,7 @@ export function ScanBanner({ values, isKeypadVisible }: ScanBannerProps): ReactN
 }
 
 function AnnouncedBanner({ tone, title }: { tone: Tone; title: string }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return <Banner icon={ScanText} tone={tone} title={title} />;
 }
 

@@ -7,7 +7,7 @@ import {
   getCategoryByName,
   isDataRead,
 } from '@test/database';
-import { advanceTime, flushUpdates, pickDateTime, pressButton } from '@test/interactions';
+import { advanceTime, flushUpdates, openTab, pickDateTime, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 import { runRowAction } from '@test/row-actions';
 
@@ -202,4 +202,14 @@ describe('loading', () => {
 
     expect(screen.getByText('Lunch')).toBeVisible();
   });
+});
+
+test('the period is kept across a visit to another tab', async () => {
+  await renderApp({ url: '/transactions' });
+  await pressButton('Previous month');
+
+  await openTab('Dashboard');
+  await openTab('Transactions');
+
+  expect(screen.getByText('February 2027')).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { countDays, isLocalDate, type LocalDate } from '@/lib/dates/local-date';
+import { calculateWeightedSum, findMaxBy } from '@/lib/math/statistics';
 
-import type { Row } from '../layout/rows';
-import { calculateWeightedSum, findMaxBy } from '../statistics';
 import { type DateOrder, type DateReading, findDateReadings } from './date-readings';
+import type { Row } from '../layout/rows';
 import { isWithinOneEdit } from '../text/edit-distance';
 import { compileTerms } from '../text/term-pattern';
 import { OTHER_DATE_TERMS, PURCHASE_DATE_TERMS } from '../vocabulary/date-terms';

@@ -1,4 +1,5 @@
-import { calculateMedian } from '../statistics';
+import { calculateMedian } from '@/lib/math/statistics';
+
 import { compareBoxes, isAmountBox, isLabelBox, type TextBox } from './text-box';
 
 const MIN_AMOUNT_COUNT = 3;

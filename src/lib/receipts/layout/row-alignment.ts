@@ -1,4 +1,5 @@
-import { calculateQuantile } from '../statistics';
+import { calculateQuantile } from '@/lib/math/statistics';
+
 import { areStacked, type BoxContent, isAmountBox, type TextBox } from './text-box';
 
 /** Boxes of one row are at most this many positions apart in top-to-bottom order. */

@@ -1,7 +1,7 @@
+import { calculateMedian } from '@/lib/math/statistics';
 import { normalizeSearchText } from '@/lib/text/normalize-text';
 
 import type { RecognizedLine } from '../receipt-types';
-import { calculateMedian } from '../statistics';
 import { removeBackground } from './background';
 import { correctOrientation } from './orientation';
 import { NEIGHBOR_COUNT } from './row-alignment';

@@ -1,4 +1,10 @@
-import { calculateMedian, calculateSum, calculateWeightedSum, findMaxBy } from '../statistics';
+import {
+  calculateMedian,
+  calculateSum,
+  calculateWeightedSum,
+  findMaxBy,
+} from '@/lib/math/statistics';
+
 import { createSlopeRange, NEIGHBOR_COUNT, scoreRowAlignment } from './row-alignment';
 import { compareBoxes, getLeftEdge, getRightEdge, isAmountBox, type TextBox } from './text-box';
 

@@ -1,4 +1,5 @@
-import { calculateMedian } from '../statistics';
+import { calculateMedian } from '@/lib/math/statistics';
+
 import { createSlopeRange, scoreRowAlignment } from './row-alignment';
 import { compareBoxes, type TextBox } from './text-box';
 

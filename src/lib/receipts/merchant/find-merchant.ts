@@ -1,9 +1,10 @@
-import type { Row } from '../layout/rows';
-import { findMaxBy } from '../statistics';
+import { findMaxBy } from '@/lib/math/statistics';
+
 import { formatName } from './merchant-name';
 import { scoreSegments } from './score-segments';
 import { createSegments } from './segments';
 import { joinWrappedNames } from './wrapped-names';
+import type { Row } from '../layout/rows';
 import { calculateEditDistance } from '../text/edit-distance';
 import { compileTerms } from '../text/term-pattern';
 import { SHARED_HOST_TERMS } from '../vocabulary/merchant-terms';

@@ -1,4 +1,5 @@
-import { calculateWeightedSum } from '../statistics';
+import { calculateWeightedSum } from '@/lib/math/statistics';
+
 import { endsWithGreeting } from './merchant-name';
 import { MAX_HEADER_ROW_COUNT, type Segment } from './segments';
 import type { TextKind } from './text-kind';

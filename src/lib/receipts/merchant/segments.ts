@@ -1,10 +1,10 @@
+import { calculateMedian, calculateQuantile } from '@/lib/math/statistics';
 import { normalizeSearchText } from '@/lib/text/normalize-text';
 
-import { calculateMedianHeight, type Row } from '../layout/rows';
-import { getLeftEdge, getRightEdge, isAmountBox, type TextBox } from '../layout/text-box';
-import { calculateMedian, calculateQuantile } from '../statistics';
 import { type ExtractedName, extractName } from './merchant-name';
 import { classifyText, type TextKind } from './text-kind';
+import { calculateMedianHeight, type Row } from '../layout/rows';
+import { getLeftEdge, getRightEdge, isAmountBox, type TextBox } from '../layout/text-box';
 
 /** Adjacent boxes of one row that read as one phrase. */
 export interface Segment extends ExtractedName {

@@ -1,7 +1,6 @@
+import { calculateMedian } from '@/lib/math/statistics';
 import { isCurrencyCode } from '@/lib/money/currencies';
 
-import type { Row } from '../layout/rows';
-import { calculateMedian } from '../statistics';
 import {
   type AmountFormat,
   type AmountToken,
@@ -11,6 +10,7 @@ import {
   VALUE_SCALE,
 } from './amounts';
 import { classifyLabel, isPaymentRole, isSumRole, isTotalRole, type LabelRole } from './label-role';
+import type { Row } from '../layout/rows';
 import { compileTerms } from '../text/term-pattern';
 import { COUNT_TERMS } from '../vocabulary/total-terms';
 

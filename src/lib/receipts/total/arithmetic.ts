@@ -1,4 +1,5 @@
-import { calculateSum } from '../statistics';
+import { calculateSum } from '@/lib/math/statistics';
+
 import type { ValuedEntry } from './amount-entries';
 import { VALUE_SCALE } from './amounts';
 import { isPaymentRole, isSumRole, isTotalRole } from './label-role';

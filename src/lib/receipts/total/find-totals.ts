@@ -1,8 +1,8 @@
+import { findMaxBy } from '@/lib/math/statistics';
 import { MAX_AMOUNT } from '@/lib/money/minor-units';
 
 import { buildAlternativeRows, type Row } from '../layout/rows';
 import type { ParsedReceipt } from '../receipt-types';
-import { findMaxBy } from '../statistics';
 import { extractEntries } from './amount-entries';
 import { type AmountFormat, detectAmountFormat, formatValue, VALUE_SCALE } from './amounts';
 import { isPaymentRole, isSumRole } from './label-role';

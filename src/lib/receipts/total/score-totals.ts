@@ -1,5 +1,5 @@
-import type { Row } from '../layout/rows';
-import { calculateMedian, calculateWeightedSum } from '../statistics';
+import { calculateMedian, calculateWeightedSum } from '@/lib/math/statistics';
+
 import { type AmountEntry, selectValuedEntries, type ValuedEntry } from './amount-entries';
 import {
   calculateAdjustedSubtotal,
@@ -14,6 +14,7 @@ import {
 } from './arithmetic';
 import { isPaymentRole, isSumRole, isTotalRole, type LabelRole } from './label-role';
 import { hasSummary, isTotalMissing } from './summary';
+import type { Row } from '../layout/rows';
 
 export interface TotalCandidate {
   value: number;

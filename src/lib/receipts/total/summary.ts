@@ -1,4 +1,5 @@
-import { calculateSum } from '../statistics';
+import { calculateSum } from '@/lib/math/statistics';
+
 import {
   type AmountEntry,
   isUnlabelled,
