@@ -23,6 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'timings', testDir: 'e2e/timings', workers: 1 },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   webServer: previewUrl
