@@ -1,6 +1,6 @@
 // Builds, installs and opens one variant. Further arguments, such as --device, go to `expo run`.
 // Usage: run-native.ts <ios|android> <production|development> [arguments]
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { runExpo } from './run-expo';
 
@@ -11,9 +11,13 @@ const BUNDLER_ARGUMENTS = {
   development: ['--no-bundler'],
 };
 
-const [platform, variantName, ...runArguments] = z
-  .tuple([z.enum(['ios', 'android']), z.enum(['production', 'development'])], z.string())
-  .parse(process.argv.slice(2));
+const [platform, variantName, ...runArguments] = v.parse(
+  v.tupleWithRest(
+    [v.picklist(['ios', 'android']), v.picklist(['production', 'development'])],
+    v.string(),
+  ),
+  process.argv.slice(2),
+);
 
 // `expo run` reuses an existing native project, even one generated for the other variant.
 runExpo(variantName, ['prebuild', '--clean', '--no-install', '--platform', platform]);

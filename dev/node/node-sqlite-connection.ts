@@ -1,4 +1,5 @@
 import type { SqliteConnection } from '@/database/sqlite-connection';
+import { cacheStatements } from '@/database/statement-cache';
 import Sqlite from 'better-sqlite3';
 
 /** Opens real SQLite in Node, for tests and benchmarks. */
@@ -8,12 +9,18 @@ export function openNodeSqliteConnection(filePath = ':memory:'): SqliteConnectio
   sqlite.pragma('foreign_keys = OFF');
 
   return {
-    async executeQuery<Row>(sql: string, parameters: readonly unknown[] = []): Promise<Row[]> {
-      const statement = sqlite.prepare<unknown[], Row>(sql);
-      if (statement.reader) return statement.all(parameters);
-      statement.run(parameters);
-      return [];
-    },
+    executeQuery: cacheStatements(async (sql) => {
+      const statement = sqlite.prepare(sql);
+      return {
+        async execute(parameters) {
+          if (statement.reader) return statement.all(parameters);
+          statement.run(parameters);
+          return [];
+        },
+        // better-sqlite3 finalizes a statement when it is garbage-collected.
+        finalize: async () => {},
+      };
+    }),
     isInTransaction: async () => sqlite.inTransaction,
     close: async () => {
       sqlite.close();

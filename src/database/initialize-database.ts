@@ -8,6 +8,8 @@ import { createSqliteDialect } from './sqlite-dialect';
 
 const CONNECTION_PRAGMAS = [
   'PRAGMA busy_timeout = 5000',
+  // In KiB. An import touches pages throughout every index.
+  'PRAGMA cache_size = -32768',
   'PRAGMA foreign_keys = ON',
   'PRAGMA journal_mode = WAL',
   // FULL syncs the write-ahead log on every commit, so an acknowledged save survives power loss.

@@ -30,8 +30,7 @@ export async function refreshLastRate(database: Database, currency: string): Pro
   const latestTransaction = await database
     .selectFrom('transactions')
     .select('rateToBase')
-    .where(sql.val(currency), '!=', database.selectFrom('settings').select('baseCurrency'))
-    .where('currency', '=', currency)
+    .where('currency', '=', sql<string>`nullif(${currency}, (SELECT baseCurrency FROM settings))`)
     .where('isRateInherited', '=', 0)
     .orderBy(sql`unixepoch(occurredAt)`, 'desc')
     .orderBy('rowid', 'desc')

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { setLastBackupAt } from '@/database/backup-queries';
 import { getRevision } from '@/database/change-tracking';
@@ -16,8 +16,11 @@ const FIRST_CHANGE_DATE_KEY = 'backup.firstChangeDate';
 const NEXT_REMINDER_DATE_KEY = 'backup.nextReminderDate';
 
 /** Identifies this install's last complete cloud backup. */
-const markerSchema = z.object({ revision: z.string(), createdAt: z.iso.datetime() });
-const dateSchema = z.iso.date();
+const markerSchema = v.object({
+  revision: v.string(),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+const dateSchema = v.pipe(v.string(), v.isoDate());
 
 type StatusContext = Pick<OperationContext, 'database' | 'secureStorage'>;
 
@@ -66,7 +69,7 @@ export async function getBackupStatus({
 /** Pass null when this install's backups are gone. */
 export async function recordLastBackup(
   { database, secureStorage }: StatusContext,
-  marker: z.infer<typeof markerSchema> | null,
+  marker: v.InferOutput<typeof markerSchema> | null,
 ): Promise<void> {
   await writeValue(secureStorage, MARKER_KEY, marker);
   await writeValue(secureStorage, FIRST_CHANGE_DATE_KEY, null);
@@ -86,10 +89,10 @@ export function postponeReminder({ secureStorage }: StatusContext): Promise<void
 async function readValue<Value>(
   secureStorage: SecureStorage,
   key: string,
-  schema: z.ZodType<Value>,
+  schema: v.GenericSchema<Value>,
 ): Promise<Value | null> {
   try {
-    return schema.nullable().parse(JSON.parse((await secureStorage.getItem(key)) ?? 'null'));
+    return v.parse(v.nullable(schema), JSON.parse((await secureStorage.getItem(key)) ?? 'null'));
   } catch {
     return null;
   }

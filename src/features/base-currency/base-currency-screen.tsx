@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { NotFoundState } from '@/components/not-found-state';
 import { QueryContent } from '@/components/query-content';
@@ -13,10 +13,13 @@ import { isCurrencyCode } from '@/lib/money/currencies';
 import { ConversionForm } from './conversion-form';
 import { getConversionSummary } from './get-conversion-summary';
 
-const currencyParamSchema = z.string().refine(isCurrencyCode).nullable().catch(null);
+const currencyParamSchema = v.fallback(
+  v.nullable(v.pipe(v.string(), v.check(isCurrencyCode))),
+  null,
+);
 
 export function BaseCurrencyScreen(): ReactNode {
-  const currency = currencyParamSchema.parse(useLocalSearchParams().currency);
+  const currency = v.parse(currencyParamSchema, useLocalSearchParams().currency);
   const query = useDatabaseQuery(
     ['conversion-summary', currency],
     async (database) =>

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { deleteTransactionRow } from '@/database/transactions';
 import { getToday } from '@/lib/dates/local-date';
 import { addBudget, addTransaction, createTestDatabase } from '@test/database';
@@ -7,7 +9,7 @@ import { getConversionSummary } from './get-conversion-summary';
 
 async function getRateError(database, rate) {
   const summary = await getConversionSummary(database, 'USD', getToday());
-  return createConversionFormSchema(summary).safeParse({ rate }).error?.issues[0].message;
+  return v.safeParse(createConversionFormSchema(summary), { rate }).issues?.[0].message;
 }
 
 async function addRecurrenceRule(database) {

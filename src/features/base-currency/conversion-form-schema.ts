@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_BASE_AMOUNT_MINOR } from '@/lib/money/conversion';
 import { rebaseAmount } from '@/lib/money/rebase-amount';
@@ -10,16 +10,19 @@ type ConversionFormValues = Pick<BaseCurrencyRequest, 'rate'>;
 
 export function createConversionFormSchema(
   summary: ConversionSummary,
-): z.ZodType<ConversionFormValues, ConversionFormValues> {
-  return z.object({
-    rate: z
-      .string()
-      .nullable()
-      .refine((rate) => rate !== null || !isRateRequired(summary.counts), 'Enter a rate above zero')
-      .refine(
+): v.GenericSchema<ConversionFormValues, ConversionFormValues> {
+  return v.object({
+    rate: v.pipe(
+      v.nullable(v.string()),
+      v.check(
+        (rate) => rate !== null || !isRateRequired(summary.counts),
+        'Enter a rate above zero',
+      ),
+      v.check(
         (rate) => rate === null || isRateInRange(rate, summary),
         'This rate makes your amounts too large. Check the rate.',
       ),
+    ),
   });
 }
 

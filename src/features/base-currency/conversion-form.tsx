@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useRef } from 'react';
@@ -31,7 +31,7 @@ export function ConversionForm({ summary }: { summary: ConversionSummary }): Rea
   const isCommittedRef = useRef(false);
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { rate: suggestedRate },
-    resolver: zodResolver(createConversionFormSchema(summary)),
+    resolver: valibotResolver(createConversionFormSchema(summary)),
   });
   const { field: rateField, fieldState } = useController({ control, name: 'rate' });
 

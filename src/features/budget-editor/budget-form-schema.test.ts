@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { GERMANY_REGION, IRELAND_REGION } from '@test/regions';
 
 import { createBudgetFormSchema, summarizeCategoryNames } from './budget-form-schema';
@@ -11,11 +13,11 @@ const VALUES = {
 };
 
 function parseValues(changes, baseCurrency = 'EUR', region = IRELAND_REGION) {
-  return createBudgetFormSchema({ baseCurrency, region }).safeParse({ ...VALUES, ...changes });
+  return v.safeParse(createBudgetFormSchema({ baseCurrency, region }), { ...VALUES, ...changes });
 }
 
 test('converts the form values to a budget', () => {
-  expect(parseValues({}).data).toEqual({
+  expect(parseValues({}).output).toEqual({
     name: 'Food',
     period: 'monthly',
     limitMinor: 40_000,
@@ -30,7 +32,7 @@ test.each([
   ['12,49', 'EUR', 1249, GERMANY_REGION],
   ['2000000000', 'VND', 2_000_000_000, IRELAND_REGION],
 ])('reads the limit "%s" in %s as %i minor units', (limitText, currency, expectedMinor, region) => {
-  expect(parseValues({ limitText }, currency, region).data.limitMinor).toBe(expectedMinor);
+  expect(parseValues({ limitText }, currency, region).output.limitMinor).toBe(expectedMinor);
 });
 
 test.each([{ name: '🍎'.repeat(40) }, { thresholdText: '50' }, { thresholdText: '99' }])(
@@ -52,13 +54,11 @@ test.each([
   [{ thresholdText: '100' }, 'Enter a whole number from 50 to 99'],
   [{ thresholdText: '80.5' }, 'Enter a whole number from 50 to 99'],
 ])('rejects %j with "%s"', (changes, message) => {
-  expect(parseValues(changes).error.issues).toMatchObject([
-    { path: Object.keys(changes), message },
-  ]);
+  expect(parseValues(changes).issues).toMatchObject([{ path: Object.keys(changes), message }]);
 });
 
 test('asks about a limit that has two readings in a three-digit currency', () => {
-  expect(parseValues({ limitText: '1,500' }, 'KWD').error.issues[0].message).toBe(
+  expect(parseValues({ limitText: '1,500' }, 'KWD').issues[0].message).toBe(
     'Do you mean 1500 or 1.5? Type it that way.',
   );
 });

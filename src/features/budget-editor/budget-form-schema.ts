@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Budget } from '@/database/budget-queries';
 import type { BudgetInput } from '@/database/budget-writes';
@@ -12,7 +12,8 @@ import { formatMoney } from '@/lib/money/format-money';
 import { convertToDecimal, convertToMinorUnits } from '@/lib/money/minor-units';
 import { formatDecimalInput, parseDecimalInput } from '@/lib/money/parse-decimal-input';
 import type { Region } from '@/lib/region/region';
-import { countCodePoints, normalizeText } from '@/lib/text/normalize-text';
+import { createNameSchema } from '@/lib/text/name-schema';
+import { countCodePoints } from '@/lib/text/normalize-text';
 
 export const MIN_THRESHOLD_PCT = 50;
 export const MAX_THRESHOLD_PCT = 99;
@@ -79,36 +80,34 @@ export function isValidThreshold(thresholdText: string): boolean {
 
 export function createBudgetFormSchema(
   moneyFormat: MoneyFormat,
-): z.ZodType<BudgetInput, BudgetFormValues> {
-  return z
-    .object({
-      name: z
-        .string()
-        .overwrite(normalizeText)
-        .min(1, 'Enter a name')
-        .refine(
-          (name) => countCodePoints(name) <= MAX_NAME_LENGTH,
-          `Keep the name to ${MAX_NAME_LENGTH} characters`,
-        ),
-      period: z.enum(BUDGET_PERIODS),
-      limitText: z.string().transform((text, context) => {
-        const { amountMinor, errorMessage } = validateLimit(text, moneyFormat);
-        if (errorMessage) context.addIssue(errorMessage);
-        return amountMinor ?? z.NEVER;
-      }),
-      categoryIds: z.array(z.string()),
-      thresholdText: z
-        .string()
-        .refine(
+): v.GenericSchema<BudgetFormValues, BudgetInput> {
+  return v.pipe(
+    v.object({
+      name: createNameSchema(MAX_NAME_LENGTH),
+      period: v.picklist(BUDGET_PERIODS),
+      limitText: v.pipe(
+        v.string(),
+        v.rawTransform(({ dataset, addIssue, NEVER }) => {
+          const { amountMinor, errorMessage } = validateLimit(dataset.value, moneyFormat);
+          if (errorMessage) addIssue({ message: errorMessage });
+          return amountMinor ?? NEVER;
+        }),
+      ),
+      categoryIds: v.array(v.string()),
+      thresholdText: v.pipe(
+        v.string(),
+        v.check(
           isValidThreshold,
           `Enter a whole number from ${MIN_THRESHOLD_PCT} to ${MAX_THRESHOLD_PCT}`,
         ),
-    })
-    .transform(({ limitText: limitMinor, thresholdText, ...fields }) => ({
+      ),
+    }),
+    v.transform(({ limitText: limitMinor, thresholdText, ...fields }) => ({
       ...fields,
       limitMinor,
       thresholdPct: Number(thresholdText),
-    }));
+    })),
+  );
 }
 
 /** Returns the form's initial values; budget is null for a new one. */

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type FieldErrors, useForm, type UseFormSetValue, useWatch } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/components/use-discard-guard';
@@ -32,7 +32,7 @@ export function useBudgetForm(budget: Budget | null): BudgetFormState {
   const moneyFormat = { baseCurrency: useSettings().baseCurrency, region: useRegion() };
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: createBudgetFormValues(budget, useToday(), moneyFormat),
-    resolver: zodResolver(createBudgetFormSchema(moneyFormat)),
+    resolver: valibotResolver(createBudgetFormSchema(moneyFormat)),
   });
   const { errors, isDirty, isSubmitted } = formState;
   const values = useWatch({ control, compute: (currentValues) => currentValues });

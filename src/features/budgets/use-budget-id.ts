@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const idSchema = z.string().catch('');
+const idSchema = v.fallback(v.string(), '');
 
 /** Returns the route's id parameter. A malformed one becomes an id that no budget has. */
 export function useBudgetId(): string {
-  return idSchema.parse(useLocalSearchParams().id);
+  return v.parse(idSchema, useLocalSearchParams().id);
 }

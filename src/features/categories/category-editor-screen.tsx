@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { NotFoundState } from '@/components/not-found-state';
 import { QueryContent } from '@/components/query-content';
@@ -13,14 +13,14 @@ import { CategoryForm } from './category-form';
 import { createDefaultFormValues } from './category-form-schema';
 import { getCategoryFormData } from './get-category-form-data';
 
-const paramsSchema = z.object({
-  id: z.string().optional().catch(undefined),
-  type: z.enum(TRANSACTION_TYPES).catch('expense'),
+const paramsSchema = v.object({
+  id: v.fallback(v.optional(v.string()), undefined),
+  type: v.fallback(v.picklist(TRANSACTION_TYPES), 'expense'),
 });
 
 /** Edits the category that the id parameter names, or creates one of the type parameter. */
 export function CategoryEditorScreen(): ReactNode {
-  const { id, type } = paramsSchema.parse(useLocalSearchParams());
+  const { id, type } = v.parse(paramsSchema, useLocalSearchParams());
   const query = useDatabaseQuery(
     ['category-form', id],
     (database) => getCategoryFormData(database, id),

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { createCategoryFormSchema, createDefaultFormValues } from './category-form-schema';
 
 const FOOD = {
@@ -20,7 +22,7 @@ function getErrorMessage(changes, { otherName = 'Home', usage = {} } = {}) {
     stored: { category: FOOD, usage: { ...NO_USAGE, ...usage } },
     otherCategories: [{ ...FOOD, id: 'other', name: otherName }],
   });
-  return schema.safeParse({ ...FOOD, ...changes }).error?.issues[0].message;
+  return v.safeParse(schema, { ...FOOD, ...changes }).issues?.[0].message;
 }
 
 test.each([

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Category, CategoryInput } from '@/database/categories';
 import { categoryNameSchema } from '@/lib/categories/category-name';
@@ -15,20 +15,26 @@ export type CategoryFormValues = Required<CategoryInput>;
 export function createCategoryFormSchema({
   stored,
   otherCategories,
-}: CategoryFormData): z.ZodType<CategoryFormValues, CategoryFormValues> {
+}: CategoryFormData): v.GenericSchema<CategoryFormValues, CategoryFormValues> {
   const usedNames = new Set(otherCategories.map(({ name }) => foldCase(name)));
-  return z.object({
-    name: categoryNameSchema.refine(
-      (name) => !usedNames.has(foldCase(name)),
-      'You already have a category with this name',
+  return v.object({
+    name: v.pipe(
+      categoryNameSchema,
+      v.check(
+        (name) => !usedNames.has(foldCase(name)),
+        'You already have a category with this name',
+      ),
     ),
-    type: z.enum(TRANSACTION_TYPES).superRefine((type, context) => {
-      if (stored && type !== stored.category.type && !canChangeType(stored.usage))
-        context.addIssue(formatTypeChangeError(stored));
-    }),
-    colorHex: z.string(),
-    icon: z.string(),
-    isFavorite: z.boolean(),
+    type: v.pipe(
+      v.picklist(TRANSACTION_TYPES),
+      v.rawCheck(({ dataset: { value: type }, addIssue }) => {
+        if (stored && type !== stored.category.type && !canChangeType(stored.usage))
+          addIssue({ message: formatTypeChangeError(stored) });
+      }),
+    ),
+    colorHex: v.string(),
+    icon: v.string(),
+    isFavorite: v.boolean(),
   });
 }
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
@@ -49,7 +49,7 @@ export function CategoryForm({
   const requestConfirmation = useConfirmation();
   const { control, formState, handleSubmit, trigger } = useForm({
     defaultValues,
-    resolver: zodResolver(createCategoryFormSchema({ stored, otherCategories })),
+    resolver: valibotResolver(createCategoryFormSchema({ stored, otherCategories })),
   });
   const { field: typeField } = useController({ control, name: 'type' });
   const { field: colorField } = useController({ control, name: 'colorHex' });

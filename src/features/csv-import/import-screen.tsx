@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { ErrorState } from '@/components/error-state';
 import { NotFoundState } from '@/components/not-found-state';
@@ -21,15 +21,20 @@ import type { ImportRates } from './plan-import';
 import { useImportPreview, usePickedTable } from './use-import-preview';
 import { useImportSubmission } from './use-import-submission';
 
-const paramsSchema = z
-  .object({ cacheId: z.string().regex(CACHE_ID_PATTERN), fileName: z.string().catch('CSV file') })
-  .nullable()
-  .catch(null);
+const paramsSchema = v.fallback(
+  v.nullable(
+    v.object({
+      cacheId: v.pipe(v.string(), v.regex(CACHE_ID_PATTERN)),
+      fileName: v.fallback(v.string(), 'CSV file'),
+    }),
+  ),
+  null,
+);
 
 const NOT_FOUND_TITLE = "Couldn't find this file";
 
 export function ImportScreen(): ReactNode {
-  const file = paramsSchema.parse(useLocalSearchParams());
+  const file = v.parse(paramsSchema, useLocalSearchParams());
   return (
     <Screen>
       <ScreenHeader title="Import" />

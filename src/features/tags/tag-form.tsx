@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { ActionBar } from '@/components/action-bar';
 import { Button } from '@/components/button';
@@ -21,7 +21,7 @@ import { normalizeTagName, tagNameSchema } from '@/lib/tags/tag-name';
 import { formatUsageCounts } from '@/lib/transactions/format-usage-counts';
 import { useRegion } from '@/services/region-provider';
 
-const tagFormSchema = z.object({ name: tagNameSchema });
+const tagFormSchema = v.object({ name: tagNameSchema });
 
 interface TagFormProps {
   tag: UsedTag;
@@ -34,7 +34,7 @@ export function TagForm({ tag, allTags }: TagFormProps): ReactNode {
   const requestConfirmation = useConfirmation();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { name: tag.name },
-    resolver: zodResolver(tagFormSchema),
+    resolver: valibotResolver(tagFormSchema),
   });
   const { field: nameField, fieldState } = useController({ control, name: 'name' });
   const closeScreen = useDiscardGuard(formState.isDirty);

@@ -12,7 +12,7 @@ import { convertToDecimal } from '@/lib/money/minor-units';
 import type { ParsedReceipt } from '@/lib/receipts/parse-receipt';
 import type { TransactionType } from '@/lib/transactions/transaction-type';
 
-export interface TransactionFormValues {
+export type TransactionFormValues = {
   type: TransactionType;
   amountExpression: string;
   currency: string;
@@ -34,7 +34,7 @@ export interface TransactionFormValues {
    * until the owner changes them. Empty when the form starts from a stored transaction.
    */
   prefilledValues: Partial<ScannableValues>;
-}
+};
 
 export type ScannableValues = Pick<
   TransactionFormValues,

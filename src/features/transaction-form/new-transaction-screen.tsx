@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Database } from '@/database/database';
 import { getSettings } from '@/database/settings';
@@ -16,10 +16,10 @@ import { type FormChoices, TransactionFormLoader } from './transaction-form-load
 import { useSaveTransaction } from './use-save-transaction';
 import { useTransactionForm } from './use-transaction-form';
 
-const paramsSchema = z.object({
-  date: z.string().refine(isLocalDate).optional().catch(undefined),
+const paramsSchema = v.object({
+  date: v.fallback(v.optional(v.pipe(v.string(), v.check(isLocalDate))), undefined),
   /** The id of the transaction that "Add again" copies. */
-  duplicateId: z.string().optional().catch(undefined),
+  duplicateId: v.fallback(v.optional(v.string()), undefined),
 });
 
 async function loadEmptyValues(
@@ -41,7 +41,7 @@ async function loadScannedValues(
 
 /** Quick Add. It starts from scan when there is one, and otherwise from the route's params. */
 export function NewTransactionScreen({ scan }: { scan?: ReceiptScan }): ReactNode {
-  const params = paramsSchema.parse(useLocalSearchParams());
+  const params = v.parse(paramsSchema, useLocalSearchParams());
 
   function loadInitialValues(database: Database): Promise<TransactionFormValues | null> {
     if (scan) return loadScannedValues(database, scan);

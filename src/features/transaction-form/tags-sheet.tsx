@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import * as v from 'valibot';
 
 import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
@@ -38,8 +39,8 @@ interface TagsEditorProps {
 }
 
 function appendTagName(tagNames: string[], text: string): string[] {
-  const { data: name } = tagNameSchema.safeParse(text);
-  return name && !tagNames.includes(name) ? [...tagNames, name] : tagNames;
+  const { success, output: name } = v.safeParse(tagNameSchema, text);
+  return success && !tagNames.includes(name) ? [...tagNames, name] : tagNames;
 }
 
 function TagsEditor({ initialNames, onChange, onDone }: TagsEditorProps): ReactNode {
@@ -47,9 +48,7 @@ function TagsEditor({ initialNames, onChange, onDone }: TagsEditorProps): ReactN
   const [selectedNames, setSelectedNames] = useState(initialNames);
   const [text, setText] = useState('');
   const typedName = normalizeTagName(text);
-  const errorMessage = typedName
-    ? tagNameSchema.safeParse(text).error?.issues[0]?.message
-    : undefined;
+  const errorMessage = typedName ? v.safeParse(tagNameSchema, text).issues?.[0].message : undefined;
   const term = normalizeSearchText(typedName);
   const matchingNames = tags
     .map(({ name }) => name)

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { US_REGION } from '@test/regions';
 
 import { createEmptyFormValues } from './form-values';
@@ -16,8 +18,8 @@ function listErrors(changes) {
     categoryId: 'food',
     ...changes,
   };
-  return (schema.safeParse(values).error?.issues ?? []).map(
-    ({ path, message }) => `${path}: ${message}`,
+  return (v.safeParse(schema, values).issues ?? []).map(
+    (issue) => `${v.getDotPath(issue)}: ${issue.message}`,
   );
 }
 

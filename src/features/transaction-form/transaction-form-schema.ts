@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { RecurrenceOptions } from '@/database/recurrence-rules';
 import type { TransactionInput } from '@/database/transactions';
@@ -42,39 +42,57 @@ function getDateError(
   return endDate && endDate < date ? 'Choose a last day that is not before this date' : undefined;
 }
 
+function checkField(
+  fieldName: keyof TransactionFormValues,
+  getErrorMessage: (values: TransactionFormValues) => string | undefined,
+): v.GenericValidation<TransactionFormValues> {
+  return v.forward(
+    v.check(
+      (values: TransactionFormValues) => !getErrorMessage(values),
+      ({ input }) => getErrorMessage(input) ?? '',
+    ),
+    [fieldName],
+  );
+}
+
+function createSubmission(values: TransactionFormValues, region: Region): TransactionSubmission {
+  const { type, currency, rateToBase, categoryId, occurredAt, note, tagNames, receiptImagePath } =
+    values;
+  const { amountMinor } = validateAmount(values, region);
+  if (amountMinor === undefined || rateToBase === null || categoryId === null) {
+    throw new Error('amountExpression, rateToBase and categoryId must be validated first');
+  }
+  return {
+    input: {
+      type,
+      amountMinor,
+      currency,
+      rateToBase,
+      categoryId,
+      occurredAt,
+      note,
+      tagNames,
+      receiptImagePath,
+    },
+    recurrence: values.recurrence,
+  };
+}
+
 export function createTransactionFormSchema(
   context: ValidationContext,
-): z.ZodType<TransactionSubmission, TransactionFormValues> {
-  return z.custom<TransactionFormValues>().transform((values, { addIssue }) => {
-    const { amountMinor, errorMessage: amountError } = validateAmount(values, context.region);
-    const { type, currency, rateToBase, categoryId, occurredAt, note, tagNames, receiptImagePath } =
-      values;
-
-    const errorMessages = {
-      amountExpression: amountError,
-      rateToBase: validateBaseAmount(values, context.baseCurrency, context.region).errorMessage,
-      categoryId: categoryId === null ? 'Choose a category' : undefined,
-      occurredAt: getDateError(values, context),
-      note: getNoteError(note),
-    };
-    for (const [fieldName, message] of Object.entries(errorMessages)) {
-      if (message) addIssue({ code: 'custom', path: [fieldName], message });
-    }
-    if (amountMinor === undefined || rateToBase === null || categoryId === null) return z.NEVER;
-
-    return {
-      input: {
-        type,
-        amountMinor,
-        currency,
-        rateToBase,
-        categoryId,
-        occurredAt,
-        note,
-        tagNames,
-        receiptImagePath,
-      },
-      recurrence: values.recurrence,
-    };
-  });
+): v.GenericSchema<TransactionFormValues, TransactionSubmission> {
+  const { baseCurrency, region } = context;
+  return v.pipe(
+    // The form's controls produce well-typed values, so only the rules are checked.
+    v.custom<TransactionFormValues>(() => true),
+    checkField('amountExpression', (values) => validateAmount(values, region).errorMessage),
+    checkField(
+      'rateToBase',
+      (values) => validateBaseAmount(values, baseCurrency, region).errorMessage,
+    ),
+    checkField('categoryId', ({ categoryId }) => (categoryId ? undefined : 'Choose a category')),
+    checkField('occurredAt', (values) => getDateError(values, context)),
+    checkField('note', ({ note }) => getNoteError(note)),
+    v.transform((values) => createSubmission(values, region)),
+  );
 }

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useCallback } from 'react';
 import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
@@ -31,7 +31,7 @@ export function useTransactionForm(defaultValues: TransactionFormValues): Transa
   });
   const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
     defaultValues,
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
   });
   const { errors, isDirty, isSubmitted } = formState;
   const values = useWatch({ control, compute: (currentValues) => currentValues });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isLocalDate, type LocalDate } from '@/lib/dates/local-date';
 import type { PeriodUnit } from '@/lib/dates/periods';
@@ -30,23 +30,25 @@ export const CLEARED_FILTERS: Partial<ListParams> = {
 // Periods next to these dates still have four-digit years, which LocalDate requires.
 const SUPPORTED_YEAR_PATTERN = /^[12]/;
 
-const idListSchema = z
-  .string()
-  .transform((text) => [...new Set(text.split(',').filter(Boolean))])
-  .catch([]);
+const idListSchema = v.pipe(
+  v.fallback(v.string(), ''),
+  v.transform((text) => [...new Set(text.split(',').filter(Boolean))]),
+);
 
-const routeParamsSchema = z.object({
-  period: z.enum(['day', 'week', 'month', 'year']).catch('month'),
-  date: z.string().regex(SUPPORTED_YEAR_PATTERN).refine(isLocalDate).optional().catch(undefined),
-  type: z.enum(TRANSACTION_TYPES).optional().catch(undefined),
-  categories: idListSchema,
-  tags: idListSchema,
-  archived: z.literal('1').optional().catch(undefined),
+const dateSchema = v.pipe(v.string(), v.regex(SUPPORTED_YEAR_PATTERN), v.check(isLocalDate));
+
+const routeParamsSchema = v.object({
+  period: v.fallback(v.picklist(['day', 'week', 'month', 'year']), 'month'),
+  date: v.fallback(v.optional(dateSchema), undefined),
+  type: v.fallback(v.optional(v.picklist(TRANSACTION_TYPES)), undefined),
+  categories: v.optional(idListSchema, ''),
+  tags: v.optional(idListSchema, ''),
+  archived: v.fallback(v.optional(v.literal('1')), undefined),
 });
 
 /** Replaces each missing or invalid parameter with its default. */
 export function parseListParams(routeParams: object): ListParams {
-  const { categories, tags, archived, ...params } = routeParamsSchema.parse(routeParams);
+  const { categories, tags, archived, ...params } = v.parse(routeParamsSchema, routeParams);
   return { ...params, categoryIds: categories, tagIds: tags, includeArchived: archived === '1' };
 }
 

@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { SnapshotError } from './snapshot-error';
 
@@ -11,26 +11,30 @@ export const MAX_FILE_SIZE = 20_000_000;
 
 const IMAGE_PATH_PREFIX = 'receipts/';
 
-const fileSchema = z.object({
-  path: z.string(),
-  size: z.int().min(0).max(MAX_FILE_SIZE),
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const versionSchema = v.pipe(countSchema, v.minValue(1));
+
+const fileSchema = v.object({
+  path: v.string(),
+  size: v.pipe(countSchema, v.maxValue(MAX_FILE_SIZE)),
+  sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
 });
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().min(1) });
+const headerSchema = v.object({ format: v.literal(FORMAT_NAME), formatVersion: versionSchema });
 
-const manifestSchema = headerSchema.extend({
-  schemaVersion: z.int().min(1),
-  createdAt: z.iso.datetime(),
-  reason: z.enum(['backup', 'restore', 'currency-change']),
-  revision: z.string(),
-  transactionCount: z.int().min(0),
-  databaseParts: z.array(fileSchema).min(1),
-  images: z.array(fileSchema),
+const manifestSchema = v.object({
+  ...headerSchema.entries,
+  schemaVersion: versionSchema,
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  reason: v.picklist(['backup', 'restore', 'currency-change']),
+  revision: v.string(),
+  transactionCount: countSchema,
+  databaseParts: v.pipe(v.array(fileSchema), v.nonEmpty()),
+  images: v.array(fileSchema),
 });
 
-export type Manifest = z.infer<typeof manifestSchema>;
-export type SnapshotFile = z.infer<typeof fileSchema>;
+export type Manifest = v.InferOutput<typeof manifestSchema>;
+export type SnapshotFile = v.InferOutput<typeof fileSchema>;
 
 export function serializeManifest(manifest: Manifest): Uint8Array {
   return strToU8(JSON.stringify(manifest));
@@ -39,13 +43,14 @@ export function serializeManifest(manifest: Manifest): Uint8Array {
 /** Throws SnapshotError unless bytes is a manifest that this version of the app can read. */
 export function parseManifest(bytes: Uint8Array): Manifest {
   const json = parseJson(bytes);
-  const header = headerSchema.safeParse(json);
+  const header = v.safeParse(headerSchema, json);
   if (!header.success) throw new SnapshotError('foreign', `format must be "${FORMAT_NAME}"`);
-  if (header.data.formatVersion > FORMAT_VERSION)
-    throw new SnapshotError('newer', `formatVersion=${header.data.formatVersion}`);
+  if (header.output.formatVersion > FORMAT_VERSION)
+    throw new SnapshotError('newer', `formatVersion=${header.output.formatVersion}`);
 
-  const { data: manifest, error } = manifestSchema.safeParse(json);
-  if (error) throw new SnapshotError('damaged', 'manifest has invalid fields', { cause: error });
+  const { success, output: manifest, issues } = v.safeParse(manifestSchema, json);
+  if (!success)
+    throw new SnapshotError('damaged', 'manifest has invalid fields', { cause: issues });
   for (const { path } of listManifestFiles(manifest)) assertSafePath(path);
   return manifest;
 }

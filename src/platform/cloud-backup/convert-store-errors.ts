@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   type BackupStore,
@@ -6,9 +6,9 @@ import {
   type BackupStoreFailure,
 } from '@/services/backup-store';
 
-const nativeErrorSchema = z.object({ code: z.string(), message: z.string() });
+const nativeErrorSchema = v.object({ code: v.string(), message: v.string() });
 
-export type NativeError = z.infer<typeof nativeErrorSchema>;
+export type NativeError = v.InferOutput<typeof nativeErrorSchema>;
 
 /**
  * Returns a store whose methods reject only with BackupStoreError. An error that classifyError does
@@ -20,8 +20,8 @@ export function convertStoreErrors(
 ): BackupStore {
   function throwStoreError(cause: unknown): never {
     if (cause instanceof BackupStoreError) throw cause;
-    const { data: nativeError } = nativeErrorSchema.safeParse(cause);
-    throw new BackupStoreError((nativeError && classifyError(nativeError)) ?? 'refused', { cause });
+    const failure = v.is(nativeErrorSchema, cause) ? classifyError(cause) : null;
+    throw new BackupStoreError(failure ?? 'refused', { cause });
   }
 
   return {

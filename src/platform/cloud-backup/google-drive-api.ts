@@ -1,6 +1,6 @@
 // Calls the Drive REST API directly. react-native-cloud-storage needs two requests for each file's
 // size, creates an empty file before it uploads, and drops the reason for which an upload failed.
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { concatBytes } from '@/lib/backup/concat-bytes';
 import { BackupStoreError, type BackupStoreFailure } from '@/services/backup-store';
@@ -12,18 +12,18 @@ const UPLOAD_URL = 'https://www.googleapis.com/upload/drive/v3/files?uploadType=
 const APP_DATA_DIRECTORY = 'appDataFolder';
 const MAX_PAGE_SIZE = 1000;
 
-const driveFileSchema = z.object({
-  id: z.string(),
-  name: z.string(),
+const driveFileSchema = v.object({
+  id: v.string(),
+  name: v.string(),
   // Drive sends 64-bit integers as strings.
-  size: z.coerce.number().default(0),
+  size: v.pipe(v.optional(v.string(), '0'), v.toNumber()),
 });
-const filePageSchema = z.object({
-  files: z.array(driveFileSchema),
-  nextPageToken: z.string().optional(),
+const filePageSchema = v.object({
+  files: v.array(driveFileSchema),
+  nextPageToken: v.optional(v.string()),
 });
 
-type DriveFile = z.infer<typeof driveFileSchema>;
+type DriveFile = v.InferOutput<typeof driveFileSchema>;
 
 interface DriveRequest {
   method?: 'POST' | 'DELETE';
@@ -86,7 +86,7 @@ export async function listDriveFiles(account: GoogleAccount, name?: string): Pro
   const files: DriveFile[] = [];
   while (true) {
     const body = await sendRequest(account, `${FILES_URL}?${query}`);
-    const page = filePageSchema.parse(JSON.parse(new TextDecoder().decode(body)));
+    const page = v.parse(filePageSchema, JSON.parse(new TextDecoder().decode(body)));
     files.push(...page.files);
     if (!page.nextPageToken) return files;
     query.set('pageToken', page.nextPageToken);
