@@ -54,7 +54,9 @@ test.each([
   [{ thresholdText: '100' }, 'Enter a whole number from 50 to 99'],
   [{ thresholdText: '80.5' }, 'Enter a whole number from 50 to 99'],
 ])('rejects %j with "%s"', (changes, message) => {
-  expect(parseValues(changes).issues).toMatchObject([{ path: Object.keys(changes), message }]);
+  expect(parseValues(changes).issues).toMatchObject([
+    { path: [{ key: Object.keys(changes)[0] }], message },
+  ]);
 });
 
 test('asks about a limit that has two readings in a three-digit currency', () => {
