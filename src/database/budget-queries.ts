@@ -9,7 +9,7 @@ import type { DateRange, Weekday } from '@/lib/dates/periods';
 
 import type { Database } from './database';
 import type { DatabaseSchema } from './schema';
-import { getTotals } from './transaction-totals';
+import { getExpenseTotal } from './transaction-totals';
 
 export interface Budget {
   id: string;
@@ -71,9 +71,8 @@ export async function getBudgetProgress(
   weekStart: Weekday,
 ): Promise<BudgetProgress> {
   const range = getBudgetRange(budget.period, date, weekStart);
-  const { expenseMinor } = await getTotals(database, { range, categoryIds: budget.categoryIds });
   const usage = {
-    spentMinor: expenseMinor,
+    spentMinor: await getExpenseTotal(database, { range, categoryIds: budget.categoryIds }),
     limitMinor: getLimitInForce(budget.revisions, range.start),
   };
   return { budget, range, ...usage, ...calculatePace(usage, range, date) };

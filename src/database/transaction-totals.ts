@@ -15,6 +15,17 @@ export interface Totals {
 export const INCOME_SUM = sql<number>`coalesce(sum(baseAmountMinor) FILTER (WHERE type = 'income'), 0)`;
 export const EXPENSE_SUM = sql<number>`coalesce(sum(baseAmountMinor) FILTER (WHERE type = 'expense'), 0)`;
 
+/** Equals expenseMinor of getTotals, without the cost of its second sum. */
+export async function getExpenseTotal(
+  database: Database,
+  filter: Omit<TransactionFilter, 'type'>,
+): Promise<number> {
+  const { expenseMinor } = await filterTransactions(database, { ...filter, type: 'expense' })
+    .select(sql<number>`coalesce(sum(baseAmountMinor), 0)`.as('expenseMinor'))
+    .executeTakeFirstOrThrow();
+  return expenseMinor;
+}
+
 export async function getTotals(database: Database, filter: TransactionFilter): Promise<Totals> {
   const { incomeMinor, expenseMinor } = await filterTransactions(database, filter)
     .select([INCOME_SUM.as('incomeMinor'), EXPENSE_SUM.as('expenseMinor')])
