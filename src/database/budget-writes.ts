@@ -61,8 +61,14 @@ export async function setBudgetActive(
     .execute();
 }
 
+/** endedOn must be the last day of a period. Later revisions never take effect, and are deleted. */
 export async function endBudget(database: Database, id: string, endedOn: LocalDate): Promise<void> {
   await database.updateTable('budgets').set({ active: 0, endedOn }).where('id', '=', id).execute();
+  await database
+    .deleteFrom('budgetRevisions')
+    .where('budgetId', '=', id)
+    .where('effectiveFrom', '>', endedOn)
+    .execute();
 }
 
 /** Deletes the revisions and the alert log, whose dates are valid for one kind of period only. */

@@ -2,18 +2,12 @@ import { sql } from 'kysely';
 
 import { realignWeek, type WeekStartChange } from '@/lib/budgets/realign-week';
 import type { LocalDate } from '@/lib/dates/local-date';
-import { getPeriodStart } from '@/lib/dates/periods';
+import { getPeriodRange, getPeriodStart } from '@/lib/dates/periods';
 
 import type { Database } from './database';
 
-interface BudgetWeek {
-  budgetId: string;
-  startDate: LocalDate;
-  endedOn: LocalDate | null;
-}
-
 /**
- * Moves the revisions and alert log rows of weekly budgets to the weeks of change.weekStart.
+ * Moves weekly budgets' revisions, alert log rows and endedOn to the weeks of change.weekStart.
  * database must be an open database transaction.
  */
 export async function realignBudgetWeeks(
@@ -22,6 +16,7 @@ export async function realignBudgetWeeks(
 ): Promise<void> {
   await realignDateColumn(database, 'budgetRevisions', 'effectiveFrom', change);
   await realignDateColumn(database, 'budgetAlertLog', 'periodStart', change);
+  await realignEndDates(database, change);
 }
 
 async function realignDateColumn(
@@ -32,8 +27,8 @@ async function realignDateColumn(
 ): Promise<void> {
   const table = sql.table(tableName);
   const column = sql.ref(columnName);
-  const { rows: weeks } = await sql<BudgetWeek>`
-    SELECT DISTINCT budgetId, ${column} AS startDate, endedOn
+  const { rows: weeks } = await sql<{ budgetId: string; startDate: LocalDate }>`
+    SELECT DISTINCT budgetId, ${column} AS startDate
     FROM ${table} JOIN budgets ON budgets.id = budgetId
     WHERE period = 'weekly'
     ORDER BY startDate
@@ -42,16 +37,24 @@ async function realignDateColumn(
   // weeks is in ascending order, so OR REPLACE keeps the later row on a unique-key collision.
   for (const week of weeks) {
     await sql`
-      UPDATE OR REPLACE ${table} SET ${column} = ${getRealignedStart(week, change)}
+      UPDATE OR REPLACE ${table} SET ${column} = ${realignWeek(week.startDate, change)}
       WHERE budgetId = ${week.budgetId} AND ${column} = ${week.startDate}
     `.execute(database);
   }
 }
 
-/** The result is never after endedOn, where the budget's history stops. */
-function getRealignedStart({ startDate, endedOn }: BudgetWeek, change: WeekStartChange): LocalDate {
-  const realignedStart = realignWeek(startDate, change);
-  return endedOn !== null && realignedStart > endedOn
-    ? getPeriodStart('week', endedOn, change.weekStart)
-    : realignedStart;
+/** Keeps endedOn on the last day of a week, so that an ended budget has no partial period. */
+async function realignEndDates(database: Database, change: WeekStartChange): Promise<void> {
+  const weeklyBudgets = await database
+    .selectFrom('budgets')
+    .select(['id', 'endedOn'])
+    .where('period', '=', 'weekly')
+    .execute();
+
+  for (const { id, endedOn } of weeklyBudgets) {
+    if (endedOn === null) continue;
+    const previousStart = getPeriodStart('week', endedOn, change.previousWeekStart);
+    const { end } = getPeriodRange('week', realignWeek(previousStart, change), change.weekStart);
+    await database.updateTable('budgets').set({ endedOn: end }).where('id', '=', id).execute();
+  }
 }

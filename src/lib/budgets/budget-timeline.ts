@@ -30,8 +30,7 @@ export function listBudgetRanges(
   weekStart: Weekday,
 ): DateRange[] {
   let range = getBudgetRange(budget.period, budget.endedOn ?? today, weekStart);
-  // After a change of weekStart, endedOn can be in the middle of a week.
-  const ranges = [{ start: range.start, end: budget.endedOn ?? range.end }];
+  const ranges = [range];
   while (startsBefore(budget, range.start)) {
     range = getBudgetRange(budget.period, range.start, weekStart, -1);
     ranges.push(range);
