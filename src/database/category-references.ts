@@ -25,16 +25,20 @@ export async function getCategoryUsage(
   const budgets = await database
     .selectFrom('budgetCategories')
     .innerJoin('budgets', 'budgets.id', 'budgetId')
-    .select('name')
-    .distinct()
+    .select(['name', 'endedOn'])
     .where('categoryId', '=', id)
     .orderBy('name')
     .execute();
   return {
     ...recordCounts,
-    budgetNames: budgets.map(({ name }) => name),
+    budgetNames: listDistinctNames(budgets),
+    editableBudgetNames: listDistinctNames(budgets.filter(({ endedOn }) => endedOn === null)),
     isLastOfType: sameTypeCount === 1,
   };
+}
+
+function listDistinctNames(budgets: readonly { name: string }[]): string[] {
+  return [...new Set(budgets.map(({ name }) => name))];
 }
 
 /**

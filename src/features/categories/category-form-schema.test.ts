@@ -1,5 +1,9 @@
 import * as v from 'valibot';
 
+import { endBudget } from '@/database/budget-writes';
+import { getCategoryUsage } from '@/database/category-references';
+import { addBudget, createTestDatabase, getCategoryByName } from '@test/database';
+
 import { createCategoryFormSchema, createDefaultFormValues } from './category-form-schema';
 
 const FOOD = {
@@ -14,6 +18,7 @@ const NO_USAGE = {
   transactionCount: 0,
   recurrenceRuleCount: 0,
   budgetNames: [],
+  editableBudgetNames: [],
   isLastOfType: false,
 };
 
@@ -50,8 +55,26 @@ test('the name length is counted in code points', () => {
 });
 
 test('the type error names the budgets that reference the category', () => {
-  expect(getErrorMessage({ type: 'income' }, { usage: { budgetNames: ['Lunch', 'Treats'] } })).toBe(
+  const budgetNames = ['Lunch', 'Treats'];
+  const usage = { budgetNames, editableBudgetNames: budgetNames };
+
+  expect(getErrorMessage({ type: 'income' }, { usage })).toBe(
     "Couldn't change the type. Take Food out of the budgets “Lunch” and “Treats” first.",
+  );
+});
+
+test('the type error asks to delete an ended budget, which cannot be edited', async () => {
+  const database = await createTestDatabase();
+  const budgetId = await addBudget(database, {
+    name: 'Lunch',
+    categoryNames: ['Food'],
+    revisions: [{ limitMinor: 10_000, effectiveFrom: '2026-01-01' }],
+  });
+  await endBudget(database, budgetId, '2026-01-31');
+  const usage = await getCategoryUsage(database, await getCategoryByName(database, 'Food'));
+
+  expect(getErrorMessage({ type: 'income' }, { usage })).toBe(
+    "Couldn't change the type. Delete the budget “Lunch” first, under Ended in Budgets.",
   );
 });
 

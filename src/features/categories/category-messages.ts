@@ -18,11 +18,15 @@ export function formatLastOfTypeReason({ type }: Category): string {
 }
 
 /** Explains why canChangeType is false. */
-export function formatTypeChangeError({ category, usage }: StoredCategory): string {
-  const reason = usage.isLastOfType
-    ? formatLastOfTypeReason(category)
-    : `Take ${category.name} out of ${formatBudgetNames(usage.budgetNames)} first.`;
-  return `Couldn't change the type. ${reason}`;
+export function formatTypeChangeError(stored: StoredCategory): string {
+  return `Couldn't change the type. ${formatTypeChangeReason(stored)}`;
+}
+
+function formatTypeChangeReason({ category, usage }: StoredCategory): string {
+  if (usage.isLastOfType) return formatLastOfTypeReason(category);
+  return usage.editableBudgetNames.length > 0
+    ? `Take ${category.name} out of ${formatBudgetNames(usage.editableBudgetNames)} first.`
+    : `Delete ${formatBudgetNames(usage.budgetNames)} first, under Ended in Budgets.`;
 }
 
 export function createTypeChangeConfirmation(

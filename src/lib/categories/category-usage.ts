@@ -4,6 +4,8 @@ import type { UsageCounts } from '@/lib/transactions/format-usage-counts';
 export interface CategoryUsage extends UsageCounts {
   /** The distinct names of the budgets that reference it, including paused and ended ones. */
   budgetNames: string[];
+  /** The same without the ended budgets, whose categories cannot be edited. */
+  editableBudgetNames: string[];
   /** True when no other category has its type. Such a category cannot be deleted. */
   isLastOfType: boolean;
 }
