@@ -15,21 +15,15 @@ import { clearLastRates, getLastRates, setLastRate } from './last-rates';
 // The JavaScript thread is free between batches, so this bounds the longest UI stall.
 const BATCH_SIZE = 500;
 
-/** The number of records of each kind whose amount or rate depends on the base currency. */
-export interface AmountCounts {
-  transactionCount: number;
-  budgetCount: number;
-  recurrenceRuleCount: number;
-}
-
-export function getAmountCounts(database: Database): Promise<AmountCounts> {
-  return database
-    .selectNoFrom([
-      sql<number>`(SELECT count(*) FROM transactions)`.as('transactionCount'),
-      sql<number>`(SELECT count(*) FROM budgets)`.as('budgetCount'),
-      sql<number>`(SELECT count(*) FROM recurrenceRules)`.as('recurrenceRuleCount'),
-    ])
-    .executeTakeFirstOrThrow();
+/** True when the amount or rate of any record depends on the base currency. */
+export async function hasStoredAmounts(database: Database): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT 1 FROM transactions
+    UNION ALL SELECT 1 FROM budgets
+    UNION ALL SELECT 1 FROM recurrenceRules
+    LIMIT 1
+  `.execute(database);
+  return rows.length > 0;
 }
 
 /** Returns the amount of the transaction with the largest baseAmountMinor outside a currency. */

@@ -1,6 +1,6 @@
 import { type Database, runAtomically } from '@/database/database';
 import { clearLastRates } from '@/database/last-rates';
-import { type AmountCounts, getAmountCounts, rebaseStoredAmounts } from '@/database/rebase-amounts';
+import { hasStoredAmounts, rebaseStoredAmounts } from '@/database/rebase-amounts';
 import { getSettings, updateSettings } from '@/database/settings';
 import { createLocalSnapshot } from '@/features/backup/create-local-snapshot';
 import type { OperationContext } from '@/features/data/operation-context';
@@ -9,10 +9,6 @@ export interface BaseCurrencyRequest {
   baseCurrency: string;
   /** Units of baseCurrency for one unit of the stored base currency; null when none is required. */
   rate: string | null;
-}
-
-export function isRateRequired(counts: AmountCounts): boolean {
-  return counts.transactionCount + counts.budgetCount + counts.recurrenceRuleCount > 0;
 }
 
 /** Saves a local snapshot, then converts. Returns the snapshot's id, for Undo. */
@@ -38,7 +34,7 @@ export function convertBaseCurrency(
 
     if (rate !== null) {
       await rebaseStoredAmounts(database, { previousCurrency, baseCurrency, rate });
-    } else if (isRateRequired(await getAmountCounts(database))) {
+    } else if (await hasStoredAmounts(database)) {
       throw new RangeError('rate must not be null while amounts are stored');
     } else {
       // Rates left by deleted transactions are relative to previousCurrency.

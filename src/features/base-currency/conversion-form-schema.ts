@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { MAX_BASE_AMOUNT_MINOR } from '@/lib/money/conversion';
 import { rebaseAmount } from '@/lib/money/rebase-amount';
 
-import { type BaseCurrencyRequest, isRateRequired } from './change-base-currency';
+import type { BaseCurrencyRequest } from './change-base-currency';
 import type { ConversionSummary } from './get-conversion-summary';
 
 type ConversionFormValues = Pick<BaseCurrencyRequest, 'rate'>;
@@ -14,10 +14,7 @@ export function createConversionFormSchema(
   return v.object({
     rate: v.pipe(
       v.nullable(v.string()),
-      v.check(
-        (rate) => rate !== null || !isRateRequired(summary.counts),
-        'Enter a rate above zero',
-      ),
+      v.check((rate) => rate !== null || !summary.isRateRequired, 'Enter a rate above zero'),
       v.check(
         (rate) => rate === null || isRateInRange(rate, summary),
         'This rate makes your amounts too large. Check the rate.',

@@ -17,7 +17,7 @@ import { RateField } from '@/features/currencies/rate-field';
 import { useOperation } from '@/features/data/use-operation';
 import { useSnapshotUndo } from '@/features/restore/use-snapshot-undo';
 
-import { changeBaseCurrency, isRateRequired } from './change-base-currency';
+import { changeBaseCurrency } from './change-base-currency';
 import { createConversionFormSchema } from './conversion-form-schema';
 import { ConversionPreview } from './conversion-preview';
 import { CurrencyPair } from './currency-pair';
@@ -61,7 +61,7 @@ export function ConversionForm({ summary }: { summary: ConversionSummary }): Rea
     <>
       <ScreenScrollView bottomPadding={0}>
         <CurrencyPair sourceCurrency={previousCurrency} targetCurrency={baseCurrency} />
-        {isRateRequired(summary.counts) ? (
+        {summary.isRateRequired ? (
           <>
             <Section title="Exchange rate">
               <RateField

@@ -1,7 +1,7 @@
 import { listBudgets } from '@/database/budget-queries';
 import type { Database } from '@/database/database';
 import { getLastRates } from '@/database/last-rates';
-import { type AmountCounts, findLargestAmount, getAmountCounts } from '@/database/rebase-amounts';
+import { findLargestAmount, hasStoredAmounts } from '@/database/rebase-amounts';
 import { listRecurrenceRules } from '@/database/recurrence-rules';
 import { getSettings } from '@/database/settings';
 import { listRecentTransactions, type Transaction } from '@/database/transaction-queries';
@@ -16,7 +16,7 @@ const SAMPLE_SIZE = 2;
 export interface ConversionSummary {
   previousCurrency: string;
   baseCurrency: string;
-  counts: AmountCounts;
+  isRateRequired: boolean;
   /** The inverse of lastRates[baseCurrency], or null when there is none. */
   suggestedRate: string | null;
   sampleTransactions: Transaction[];
@@ -54,7 +54,7 @@ export async function getConversionSummary(
   return {
     previousCurrency,
     baseCurrency,
-    counts: await getAmountCounts(database),
+    isRateRequired: await hasStoredAmounts(database),
     suggestedRate: lastRate ? invertRate(lastRate) : null,
     sampleTransactions: await listRecentTransactions(database, today, SAMPLE_SIZE),
     sampleBudgets: budgets
