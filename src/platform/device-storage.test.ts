@@ -120,10 +120,26 @@ test('a secure value is stored for this device only', async () => {
   });
 });
 
-test('openSqliteConnection never shares a native connection', async () => {
-  await openSqliteConnection(':memory:');
+describe('openSqliteConnection', () => {
+  test('never shares a native connection', async () => {
+    await openSqliteConnection(':memory:');
 
-  expect(openDatabaseAsync).toHaveBeenCalledWith(':memory:', { useNewConnection: true });
+    expect(openDatabaseAsync).toHaveBeenCalledWith(':memory:', { useNewConnection: true });
+  });
+
+  test('close waits for a running query', async () => {
+    const nativeCalls = [];
+    const result = { getAllAsync: async () => nativeCalls.push('getAllAsync') };
+    openDatabaseAsync.mockResolvedValueOnce({
+      prepareAsync: async () => ({ executeAsync: async () => result }),
+      closeAsync: async () => nativeCalls.push('closeAsync'),
+    });
+    const connection = await openSqliteConnection(':memory:');
+
+    await Promise.all([connection.executeQuery('SELECT 1'), connection.close()]);
+
+    expect(nativeCalls).toEqual(['getAllAsync', 'closeAsync']);
+  });
 });
 
 describe('defineBackgroundTask', () => {
