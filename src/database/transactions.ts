@@ -37,7 +37,6 @@ export function createTransactionColumns(
     amountMinor,
     currency,
     rateToBase,
-    isRateInherited: 0,
     baseAmountMinor: calculateBaseAmount({ amountMinor, currency, rateToBase, baseCurrency }),
     categoryId,
     occurredAt,

@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addTransaction, listStoredTransactions } from '@test/database';
-import { pressButton, typeAmount } from '@test/interactions';
+import { pressButton, pressByRole, typeAmount } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
 async function renderEditor(record = {}, { settings, otherRecord } = {}) {
@@ -40,6 +40,20 @@ test("shows the transaction's own rate with every digit, not the last rate", asy
   );
 
   expect(screen.getByText('1 LBP = 0.0000111732 USD')).toBeVisible();
+});
+
+test("switching the currency away and back keeps the transaction's own rate", async () => {
+  await renderEditor(
+    { currency: 'USD', rateToBase: '0.9', date: '2027-03-01' },
+    { otherRecord: { currency: 'USD', rateToBase: '0.95' } },
+  );
+
+  await pressButton('Currency, USD');
+  await pressByRole('radio', /, EUR$/);
+  await pressButton('Currency, EUR');
+  await pressByRole('radio', /, USD$/);
+
+  expect(screen.getByText('1 USD = 0.9 EUR')).toBeVisible();
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 
 import type { LastRates } from '@/database/last-rates';
 import { CurrencySheet } from '@/features/currencies/currency-sheet';
@@ -34,9 +34,13 @@ export function FormSheets({
 }: FormSheetsProps): ReactNode {
   const { baseCurrency } = useSettings();
   const closeSheet = (): void => onOpenSheetChange(null);
+  // The rate that each currency had in this form, which a switch back to that currency restores.
+  const formRatesRef = useRef<Record<string, string | null>>({});
 
   function changeCurrency(currency: string): void {
-    const rateToBase = getDefaultRate(currency, baseCurrency, lastRates);
+    formRatesRef.current[form.values.currency] = form.values.rateToBase;
+    const rateToBase =
+      formRatesRef.current[currency] ?? getDefaultRate(currency, baseCurrency, lastRates);
     form.setValues({ currency, rateToBase });
     if (rateToBase === null) onOpenSheetChange('rate');
   }

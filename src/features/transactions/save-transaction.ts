@@ -3,7 +3,7 @@ import { refreshLastRate } from '@/database/last-rates';
 import { insertRecurrenceRule, type RecurrenceOptions } from '@/database/recurrence-rules';
 import { getSettings } from '@/database/settings';
 import { setTransactionTags } from '@/database/tags';
-import { findTransaction } from '@/database/transaction-queries';
+import { findTransaction, type Transaction } from '@/database/transaction-queries';
 import {
   createTransactionColumns,
   insertTransaction,
@@ -65,7 +65,7 @@ export async function writeTransaction(
   const settings = await getSettings(database);
   const previous = request.id ? await findTransaction(database, request.id) : null;
 
-  const id = await writeTransactionRow(database, request, settings.baseCurrency);
+  const id = await writeTransactionRow(database, request, previous, settings.baseCurrency);
   await setTransactionTags(database, id, input.tagNames);
   await refreshLastRate(database, input.currency);
   if (previous && previous.currency !== input.currency)
@@ -78,10 +78,15 @@ export async function writeTransaction(
 async function writeTransactionRow(
   database: Database,
   { id, input, recurrence, sourceRuleId }: SaveTransactionRequest,
+  previous: Transaction | null,
   baseCurrency: string,
 ): Promise<string> {
+  // An inherited rate becomes the owner's, and can set lastRates, only when an edit changes it.
+  const keepsRate =
+    input.currency === previous?.currency && input.rateToBase === previous.rateToBase;
   const columns = {
     ...createTransactionColumns(input, baseCurrency),
+    ...(!keepsRate && { isRateInherited: 0 }),
     ...(recurrence && {
       recurrenceRuleId: await insertRecurrenceRule(database, input, recurrence),
     }),
