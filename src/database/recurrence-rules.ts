@@ -94,27 +94,34 @@ export async function insertRecurrenceRule(
   return id;
 }
 
-/**
- * Makes nextTransaction the rule's next occurrence; transactions already created do not change.
- * The schedule is re-anchored only when its date or frequency changed, so that a rule for the 31st
- * keeps its day when it is edited while the next date is 28 February.
- */
-export function updateRecurrenceRule(
+/** Changes no existing transaction. database must be an open database transaction. */
+export async function updateRecurrenceRule(
   database: Database,
-  rule: RecurrenceRule,
+  id: string,
   nextTransaction: TransactionInput,
-  options: RecurrenceOptions,
+  schedule: RecurrenceOptions & Pick<RecurrenceRule, 'anchorDate' | 'nextDate'>,
 ): Promise<void> {
-  const nextDate = getDatePart(nextTransaction.occurredAt);
-  const isRescheduled = nextDate !== rule.nextDate || options.frequency !== rule.frequency;
-  const columns = {
-    ...createRuleColumns(nextTransaction, options),
-    ...(isRescheduled && { anchorDate: nextDate, nextDate }),
-  };
-  return runAtomically(database, async (database) => {
-    await database.updateTable('recurrenceRules').set(columns).where('id', '=', rule.id).execute();
-    await setRuleTags(database, rule.id, nextTransaction.tagNames);
-  });
+  const { anchorDate, nextDate } = schedule;
+  await database
+    .updateTable('recurrenceRules')
+    .set({ ...createRuleColumns(nextTransaction, schedule), anchorDate, nextDate })
+    .where('id', '=', id)
+    .execute();
+  await setRuleTags(database, id, nextTransaction.tagNames);
+}
+
+export async function hasOccurrenceOnDate(
+  database: Database,
+  ruleId: string,
+  date: LocalDate,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('transactions')
+    .select('id')
+    .where('recurrenceRuleId', '=', ruleId)
+    .where('localDate', '=', date)
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 export async function setRecurrenceState(

@@ -3,11 +3,7 @@ import type { ReactNode } from 'react';
 
 import { triggerLightHaptic } from '@/components/haptics';
 import { useToast } from '@/components/toast-provider';
-import {
-  findRecurrenceRule,
-  type RecurrenceRule,
-  updateRecurrenceRule,
-} from '@/database/recurrence-rules';
+import type { RecurrenceRule } from '@/database/recurrence-rules';
 import { useOperation } from '@/features/data/use-operation';
 import { createFormValues } from '@/features/transaction-form/form-values';
 import { TransactionForm } from '@/features/transaction-form/transaction-form';
@@ -17,8 +13,10 @@ import {
 } from '@/features/transaction-form/transaction-form-loader';
 import type { TransactionSubmission } from '@/features/transaction-form/transaction-form-schema';
 import { useTransactionForm } from '@/features/transaction-form/use-transaction-form';
+import { getToday } from '@/lib/dates/local-date';
 import { combineDateAndTime } from '@/lib/dates/offset-date-time';
 
+import { findEditableRule, saveRecurrenceRule } from './edit-recurrence-rule';
 import { RecurrenceRuleActions } from './recurrence-rule-actions';
 
 export function EditRecurrenceRuleScreen(): ReactNode {
@@ -26,7 +24,7 @@ export function EditRecurrenceRuleScreen(): ReactNode {
   return (
     <TransactionFormLoader
       sourceKey={['recurrence-rule', id]}
-      loadSource={(database) => findRecurrenceRule(database, id)}
+      loadSource={(database) => findEditableRule(database, id, getToday())}
     >
       {(rule, choices) => <RecurrenceRuleForm rule={rule} choices={choices} />}
     </TransactionFormLoader>
@@ -53,7 +51,11 @@ function RecurrenceRuleForm({
 
   const update = useOperation({
     operation: ({ database }, { input, recurrence }: TransactionSubmission) =>
-      updateRecurrenceRule(database, rule, input, recurrence ?? rule),
+      saveRecurrenceRule(
+        database,
+        { initialRule: rule, input, options: recurrence ?? rule },
+        getToday(),
+      ),
     errorMessage: "Couldn't save this repeating entry. Free up some storage and try again.",
     runsOnce: true,
     onSuccess: () => {

@@ -20,15 +20,15 @@ import { FREQUENCY_LABELS } from './frequency-labels';
 interface RecurrenceFieldsProps {
   anchorDate: LocalDate;
   value: RecurrenceOptions | null;
-  /** Hides "Never". */
-  isRequired: boolean;
+  /** Hides "Never", and the hint: a stored rule for the 31st does not follow from 28 February. */
+  isStoredRule: boolean;
   onChange: (value: RecurrenceOptions | null) => void;
 }
 
 export function RecurrenceFields({
   anchorDate,
   value,
-  isRequired,
+  isStoredRule,
   onChange,
 }: RecurrenceFieldsProps): ReactNode {
   const { weekStart } = useSettings();
@@ -40,7 +40,7 @@ export function RecurrenceFields({
         Repeat
       </Text>
       <View className="flex-row flex-wrap gap-2">
-        {!isRequired && (
+        {!isStoredRule && (
           <Chip label="Never" isSelected={value === null} onPress={() => onChange(null)} />
         )}
         {RECURRENCE_FREQUENCIES.map((frequency) => (
@@ -73,7 +73,7 @@ export function RecurrenceFields({
               />
             )}
           </RowGroup>
-          <NextOccurrenceHint anchorDate={anchorDate} options={value} />
+          {!isStoredRule && <NextOccurrenceHint anchorDate={anchorDate} options={value} />}
         </>
       )}
     </>

@@ -1,9 +1,11 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { ActionTiles } from '@/components/action-tiles';
+import { Banner } from '@/components/banner';
 import { useConfirmation } from '@/components/confirm-provider';
 import { useToast } from '@/components/toast-provider';
 import {
@@ -15,7 +17,7 @@ import { useDatabaseQuery } from '@/features/data/use-database-query';
 import { useOperation } from '@/features/data/use-operation';
 import { getToday } from '@/lib/dates/local-date';
 
-import { toggleRulePaused } from './toggle-rule-paused';
+import { setRulePaused } from './edit-recurrence-rule';
 
 interface RecurrenceRuleActionsProps {
   /** The rule as it was when the form opened. */
@@ -29,13 +31,14 @@ export function RecurrenceRuleActions({ rule, onDeleted }: RecurrenceRuleActions
   const { data: storedRule } = useDatabaseQuery(['recurrence-rule', rule.id], (database) =>
     findRecurrenceRule(database, rule.id),
   );
-  const { paused } = storedRule ?? rule;
+  const { paused, hasEnded } = storedRule ?? rule;
 
-  const pauseToggle = useOperation({
-    operation: ({ database }) => toggleRulePaused(database, rule.id, getToday()),
+  const pauseChange = useOperation({
+    operation: ({ database }, shouldPause: boolean) =>
+      setRulePaused(database, { id: rule.id, paused: shouldPause }, getToday()),
     errorMessage: "Couldn't change this repeating entry. Try again.",
-    onSuccess: () =>
-      showToast({ message: paused ? 'Resumed from today' : 'Paused until you resume it' }),
+    onSuccess: (_result, isPaused) =>
+      showToast({ message: isPaused ? 'Paused until you resume it' : 'Resumed from today' }),
   });
 
   const deletion = useOperation({
@@ -58,15 +61,25 @@ export function RecurrenceRuleActions({ rule, onDeleted }: RecurrenceRuleActions
   }
 
   return (
-    <ActionTiles
-      actions={[
-        {
-          icon: paused ? Play : Pause,
-          label: paused ? 'Resume' : 'Pause',
-          onPress: pauseToggle.run,
-        },
-        { icon: Trash, label: 'Delete', isDestructive: true, onPress: requestDeletion },
-      ]}
-    />
+    <>
+      {hasEnded && (
+        <Banner
+          icon={CalendarOff}
+          tone="neutral"
+          title="This has stopped repeating"
+          message="To restart it, tap the date and change its last day."
+        />
+      )}
+      <ActionTiles
+        actions={[
+          {
+            icon: paused ? Play : Pause,
+            label: paused ? 'Resume' : 'Pause',
+            onPress: () => pauseChange.run(!paused),
+          },
+          { icon: Trash, label: 'Delete', isDestructive: true, onPress: requestDeletion },
+        ]}
+      />
+    </>
   );
 }

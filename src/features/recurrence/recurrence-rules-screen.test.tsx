@@ -52,6 +52,18 @@ test('a paused rule is listed under Paused', async () => {
   expect(screen.getByRole('heading', { name: 'Paused' })).toBeVisible();
 });
 
+test("an ended rule's editor says how to restart it", async () => {
+  const recurrence = { frequency: 'monthly', endDate: '2026-10-15' };
+  await renderApp({
+    url: '/recurrence-rules',
+    seed: (database) => addTransaction(database, { date: '2026-10-01', recurrence }),
+  });
+
+  await pressButton(/^Food/);
+
+  expect(screen.getByText('To restart it, tap the date and change its last day.')).toBeVisible();
+});
+
 test('deleting the last rule shows the empty state', async () => {
   await renderRuleEditor();
 

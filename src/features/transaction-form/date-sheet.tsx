@@ -79,7 +79,7 @@ export function DateSheet({
         <RecurrenceFields
           anchorDate={date}
           value={form.values.recurrence}
-          isRequired={isRule}
+          isStoredRule={isRule}
           onChange={(recurrence) => form.setValues({ recurrence })}
         />
       )}
