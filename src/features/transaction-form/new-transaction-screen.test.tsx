@@ -127,6 +127,15 @@ describe('amount', () => {
     expect(screen.getByRole('button', { name: 'Save €14.50' })).toBeVisible();
   });
 
+  test('a key press does not re-render the category list', async () => {
+    await renderQuickAdd();
+    const initialProps = screen.getByLabelText('Food').props;
+
+    await typeAmount('45');
+
+    expect(screen.getByLabelText('Food').props).toBe(initialProps);
+  });
+
   test('shows its error at the field', async () => {
     await renderQuickAdd();
 
@@ -256,11 +265,14 @@ describe('date', () => {
     expect(screen.getByText('Entry saved for 10 Mar')).toBeVisible();
   });
 
-  test('is today when the route parameter is invalid', async () => {
-    await renderQuickAdd({ url: '/transaction/new?date=2027-02-30' });
+  test.each(['2027-02-30', '9999-12-31'])(
+    'is today when the route parameter is %s',
+    async (date) => {
+      await renderQuickAdd({ url: `/transaction/new?date=${date}` });
 
-    expect(screen.getByLabelText('Date, Today')).toBeVisible();
-  });
+      expect(screen.getByLabelText('Date, Today')).toBeVisible();
+    },
+  );
 });
 
 describe('note and tags', () => {

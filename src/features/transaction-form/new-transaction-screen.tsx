@@ -5,8 +5,10 @@ import * as v from 'valibot';
 import type { Database } from '@/database/database';
 import { getSettings } from '@/database/settings';
 import type { ReceiptScan } from '@/features/scan/receipt-scan';
-import { isLocalDate, type LocalDate } from '@/lib/dates/local-date';
+import { getToday, isLocalDate, type LocalDate } from '@/lib/dates/local-date';
 import { formatOffsetDateTime } from '@/lib/dates/offset-date-time';
+import { isDateInRange } from '@/lib/dates/periods';
+import { getAllowedDateRange } from '@/lib/transactions/transaction-limits';
 
 import { duplicateTransaction } from './duplicate-transaction';
 import { createEmptyFormValues, replaceDatePart, type TransactionFormValues } from './form-values';
@@ -16,8 +18,12 @@ import { type FormChoices, TransactionFormLoader } from './transaction-form-load
 import { useSaveTransaction } from './use-save-transaction';
 import { useTransactionForm } from './use-transaction-form';
 
+function isAllowedDate(text: string): boolean {
+  return isLocalDate(text) && isDateInRange(text, getAllowedDateRange(getToday()));
+}
+
 const paramsSchema = v.object({
-  date: v.fallback(v.optional(v.pipe(v.string(), v.check(isLocalDate))), undefined),
+  date: v.fallback(v.optional(v.pipe(v.string(), v.check(isAllowedDate))), undefined),
   /** The id of the transaction that "Add again" copies. */
   duplicateId: v.fallback(v.optional(v.string()), undefined),
 });

@@ -25,6 +25,7 @@ function listErrors(changes) {
 
 test.each([
   ['the maximum amount', { amountExpression: '999999999.99' }],
+  ['a fractional multiplier in JPY', { amountExpression: '450*1.1', currency: 'JPY' }],
   ['a date one year ahead', { occurredAt: '2028-03-18T23:59:00+00:00' }],
   ['a note of 500 code points', { note: '🍕'.repeat(500) }],
   [
@@ -58,4 +59,10 @@ test.each([
   ['note: Keep the note to 500 characters. It has 501.', { note: 'a'.repeat(501) }],
 ])('reports "%s"', (expectedError, changes) => {
   expect(listErrors(changes)).toEqual([expectedError]);
+});
+
+test('a sum typed with decimals is not rounded by a switch to JPY', () => {
+  expect(listErrors({ amountExpression: '4.5+1', currency: 'JPY' })).toEqual([
+    'amountExpression: JPY has no decimals. Correct the amount.',
+  ]);
 });

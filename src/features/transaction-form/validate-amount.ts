@@ -1,6 +1,10 @@
 import Big from 'big.js';
 
-import { evaluateAmountExpression, hasOperator } from '@/lib/money/amount-expression';
+import {
+  evaluateAmountExpression,
+  hasExcessDigits,
+  hasOperator,
+} from '@/lib/money/amount-expression';
 import { calculateBaseAmount, MAX_BASE_AMOUNT_MINOR } from '@/lib/money/conversion';
 import { getCurrency } from '@/lib/money/currencies';
 import { formatDecimal } from '@/lib/money/format-money';
@@ -31,7 +35,7 @@ export function validateAmount(
   }
 
   const amountMinor = convertToMinorUnits(decimal, currency);
-  if (amountMinor === undefined) {
+  if (amountMinor === undefined || hasExcessDigits(amountExpression, currency)) {
     const { minorDigits } = getCurrency(currency);
     return { errorMessage: `${currency} has ${minorDigits || 'no'} decimals. Correct the amount.` };
   }

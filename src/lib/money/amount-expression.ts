@@ -5,7 +5,7 @@ import type { Region } from '@/lib/region/region';
 
 import { getCurrency } from './currencies';
 import { formatDecimal, MINUS_SIGN } from './format-money';
-import { MAX_AMOUNT } from './minor-units';
+import { convertToMinorUnits, MAX_AMOUNT } from './minor-units';
 
 export type Operator = '+' | '-' | '*' | '/';
 export type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
@@ -34,6 +34,12 @@ export function hasOperator(expression: string): boolean {
 export function getMaxFractionDigits(expression: string, currency: string): number {
   const isFactor = /[*/][\d.]*$/.test(expression);
   return isFactor ? FACTOR_FRACTION_DIGITS : getCurrency(currency).minorDigits;
+}
+
+/** True when an operand other than a multiplier or divisor has more digits than currency. */
+export function hasExcessDigits(expression: string, currency: string): boolean {
+  const amounts = expression.replace(/[*/][\d.]*/g, '').match(/[\d.]+/g) ?? [];
+  return amounts.some((amount) => convertToMinorUnits(amount, currency) === undefined);
 }
 
 /** Returns the expression after a key press; a key that is not valid there changes nothing. */

@@ -17,7 +17,7 @@ const POINT_GROUPED_PATTERN = /^\d{1,3}(\.\d{3})+(,\d*)?$/;
  * except that the region's grouping separator before exactly three digits is ambiguous.
  */
 export function parseDecimalInput(input: string, region: Region): DecimalInput {
-  const text = input.replace(/[\s'’]/g, '');
+  const text = convertToLatinDigits(input).replace(/[\s'’]/g, '');
   if (SINGLE_GROUP_PATTERN.test(text) && text.includes(region.groupingSeparator)) {
     return {
       status: 'ambiguous',
@@ -33,6 +33,14 @@ export function parseDecimalInput(input: string, region: Region): DecimalInput {
     return { status: 'valid', value: normalizeDecimal(text.replaceAll('.', '')) };
   }
   return { status: 'invalid' };
+}
+
+/** The system's decimal keyboard types Arabic-Indic digits in the regions that use them. */
+function convertToLatinDigits(text: string): string {
+  // Both digit ranges start at a multiple of 16.
+  return text
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('\u066b', '.');
 }
 
 function normalizeDecimal(ungroupedText: string): string {
