@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,9 +18,13 @@ const DEBOUNCE_DELAY_MS = 120;
 
 /** searchText must not be blank. */
 export function SearchResults({ searchText }: { searchText: string }): ReactNode {
-  const insets = useSafeAreaInsets();
   const debouncedText = useDebouncedValue(searchText, DEBOUNCE_DELAY_MS);
-  const terms = parseSearchTerms(debouncedText, useRegion());
+  return <ResultList searchText={debouncedText} />;
+}
+
+const ResultList = memo(function ResultList({ searchText }: { searchText: string }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const terms = parseSearchTerms(searchText, useRegion());
   const query = useListQuery(['search', terms], (database, cursor) =>
     loadSearchPage(database, terms, cursor),
   );
@@ -29,7 +33,7 @@ export function SearchResults({ searchText }: { searchText: string }): ReactNode
   return (
     <TransactionList
       query={query}
-      resetKey={debouncedText}
+      resetKey={searchText}
       header={
         <View className="px-gutter pt-1.5">
           {summary && summary.transactionCount > 0 && <SearchSummary summary={summary} />}
@@ -46,4 +50,4 @@ export function SearchResults({ searchText }: { searchText: string }): ReactNode
       bottomPadding={insets.bottom + 24}
     />
   );
-}
+});

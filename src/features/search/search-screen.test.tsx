@@ -30,6 +30,15 @@ test('the count and total follow the text as it is typed', async () => {
   expect(screen.getByText('−€7.50')).toBeVisible();
 });
 
+test('a key press does not re-render the list before the debounce delay', async () => {
+  await typeText('Search entries', 'c');
+  const initialProps = screen.getByTestId('transaction-list').props;
+
+  await typeText('Search entries', 'ca');
+
+  expect(screen.getByTestId('transaction-list').props).toBe(initialProps);
+});
+
 test('an archived match is marked', async () => {
   await typeText('Search entries', 'old');
 
