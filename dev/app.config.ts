@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   ios: { bundleIdentifier: APP_VARIANTS.development.identifier },
   android: { package: APP_VARIANTS.development.identifier },
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single' },
 };
 
 export default config;
