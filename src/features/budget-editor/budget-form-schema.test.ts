@@ -59,6 +59,10 @@ test.each([
   ]);
 });
 
+test('reads a threshold typed in Arabic-Indic digits', () => {
+  expect(parseValues({ thresholdText: '٧٥' }).output.thresholdPct).toBe(75);
+});
+
 test('asks about a limit that has two readings in a three-digit currency', () => {
   expect(parseValues({ limitText: '1,500' }, 'KWD').issues[0].message).toBe(
     'Do you mean 1500 or 1.5? Type it that way.',

@@ -69,13 +69,13 @@ export function validateLimit(
   return { amountMinor };
 }
 
-export function isValidThreshold(thresholdText: string): boolean {
-  const thresholdPct = Number(thresholdText);
-  return (
-    /^\d+$/.test(thresholdText) &&
-    thresholdPct >= MIN_THRESHOLD_PCT &&
-    thresholdPct <= MAX_THRESHOLD_PCT
-  );
+/** Returns undefined unless thresholdText is an integer in the allowed range. */
+export function parseThresholdPct(thresholdText: string, region: Region): number | undefined {
+  const input = parseDecimalInput(thresholdText, region);
+  if (input.status !== 'valid') return undefined;
+  const thresholdPct = Number(input.value);
+  const isInRange = thresholdPct >= MIN_THRESHOLD_PCT && thresholdPct <= MAX_THRESHOLD_PCT;
+  return isInRange && Number.isInteger(thresholdPct) ? thresholdPct : undefined;
 }
 
 export function createBudgetFormSchema(
@@ -96,16 +96,14 @@ export function createBudgetFormSchema(
       categoryIds: v.array(v.string()),
       thresholdText: v.pipe(
         v.string(),
-        v.check(
-          isValidThreshold,
-          `Enter a whole number from ${MIN_THRESHOLD_PCT} to ${MAX_THRESHOLD_PCT}`,
-        ),
+        v.transform((text) => parseThresholdPct(text, moneyFormat.region)),
+        v.number(`Enter a whole number from ${MIN_THRESHOLD_PCT} to ${MAX_THRESHOLD_PCT}`),
       ),
     }),
-    v.transform(({ limitText: limitMinor, thresholdText, ...fields }) => ({
+    v.transform(({ limitText: limitMinor, thresholdText: thresholdPct, ...fields }) => ({
       ...fields,
       limitMinor,
-      thresholdPct: Number(thresholdText),
+      thresholdPct,
     })),
   );
 }

@@ -22,7 +22,7 @@ export function ChangeNotice({ budget, selectedPeriod }: ChangeNoticeProps): Rea
   const unit = BUDGET_PERIOD_UNITS[selectedPeriod];
 
   return selectedPeriod === budget.period ? (
-    <Text variant="secondary">
+    <Text variant="secondary" color="content-muted">
       A new limit starts this {unit}. A change of categories also applies to past {unit}s.
     </Text>
   ) : (

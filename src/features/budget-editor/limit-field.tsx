@@ -64,7 +64,7 @@ function PreviousSpending({ form, onUse }: PreviousSpendingProps): ReactNode {
   return (
     <View className="-mb-1 min-h-12 flex-row items-center gap-3">
       {totals && (
-        <Text variant="secondary" className="flex-1">
+        <Text variant="secondary" color="content-muted" className="flex-1">
           {`Last ${BUDGET_PERIOD_UNITS[period]} you spent ${amountText}${scopeText}.`}
         </Text>
       )}

@@ -5,13 +5,15 @@ import { TextField } from '@/components/text-field';
 import { useAreNotificationsOff } from '@/features/budget-alerts/use-are-notifications-off';
 import { useMoneyFormatter } from '@/features/data/use-money-formatter';
 import { calculateThresholdAmount } from '@/lib/budgets/budget-usage';
+import { useRegion } from '@/services/region-provider';
 
-import { isValidThreshold, MAX_THRESHOLD_PCT, MIN_THRESHOLD_PCT } from './budget-form-schema';
+import { MAX_THRESHOLD_PCT, MIN_THRESHOLD_PCT, parseThresholdPct } from './budget-form-schema';
 import { FieldGroup } from './field-group';
 import type { BudgetFormState } from './use-budget-form';
 
 export function ThresholdField({ form }: { form: BudgetFormState }): ReactNode {
   const { thresholdText } = form.values;
+  const thresholdPct = parseThresholdPct(thresholdText, useRegion());
   return (
     <FieldGroup>
       <TextField
@@ -28,8 +30,8 @@ export function ThresholdField({ form }: { form: BudgetFormState }): ReactNode {
           </Text>
         }
       />
-      {isValidThreshold(thresholdText) && (
-        <AlertHint thresholdPct={Number(thresholdText)} limitMinor={form.limitMinor} />
+      {thresholdPct !== undefined && (
+        <AlertHint thresholdPct={thresholdPct} limitMinor={form.limitMinor} />
       )}
     </FieldGroup>
   );
@@ -49,7 +51,7 @@ function AlertHint({ thresholdPct, limitMinor }: AlertHintProps): ReactNode {
       : formatBaseMoney(calculateThresholdAmount(limitMinor, thresholdPct));
 
   return (
-    <Text variant="secondary">
+    <Text variant="secondary" color="content-muted">
       {areNotificationsOff
         ? `Alerts are off. The Dashboard tells you at ${levelText}.`
         : `One alert at ${levelText}, and one at the limit.`}
