@@ -115,6 +115,19 @@ test("a used category's type changes only after a confirmation with the number o
   expect((await getCategoryByName(database, 'Food')).type).toBe('income');
 });
 
+test('a refused change of type is pointed out beside the Save button', async () => {
+  await renderApp({
+    url: '/categories',
+    seed: (database) => addBudget(database, { categoryNames: ['Food'] }),
+  });
+  await pressButton('Food');
+
+  await pressByRole('radio', 'Income');
+  await pressButton('Save category');
+
+  expect(screen.getByText('Check the type above')).toBeVisible();
+});
+
 test('the deletion confirmation names the affected budgets', async () => {
   await renderApp({
     url: '/categories',

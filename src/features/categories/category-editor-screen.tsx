@@ -24,9 +24,7 @@ export function CategoryEditorScreen(): ReactNode {
   const query = useDatabaseQuery(
     ['category-form', id],
     (database) => getCategoryFormData(database, id),
-    {
-      staleTime: 'static',
-    },
+    { staleTime: 'static' },
   );
   const title = id ? 'Edit category' : 'New category';
 

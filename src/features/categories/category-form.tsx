@@ -17,7 +17,6 @@ import { Section } from '@/components/section';
 import { SegmentedControl } from '@/components/segmented-control';
 import { SwitchRow } from '@/components/switch-row';
 import { TextField } from '@/components/text-field';
-import { useToast } from '@/components/toast-provider';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { insertCategory } from '@/database/categories';
 import { useOperation } from '@/features/data/use-operation';
@@ -45,7 +44,6 @@ export function CategoryForm({
   otherCategories,
 }: CategoryFormProps): ReactNode {
   const region = useRegion();
-  const { showToast } = useToast();
   const requestConfirmation = useConfirmation();
   const { control, formState, handleSubmit, trigger } = useForm({
     defaultValues,
@@ -71,20 +69,13 @@ export function CategoryForm({
     },
   });
 
-  const submitForm = handleSubmit(
-    async (values) => {
-      const convertsRecords =
-        stored && values.type !== stored.category.type && hasCategorizedRecords(stored.usage);
-      const isConfirmed =
-        !convertsRecords ||
-        (await requestConfirmation(createTypeChangeConfirmation(stored, region)));
-      if (isConfirmed) save.run(values);
-    },
-    (errors) => {
-      // The type control can be scrolled out of view.
-      if (errors.type?.message) showToast({ message: errors.type.message, isError: true });
-    },
-  );
+  const submitForm = handleSubmit(async (values) => {
+    const convertsRecords =
+      stored && values.type !== stored.category.type && hasCategorizedRecords(stored.usage);
+    const isConfirmed =
+      !convertsRecords || (await requestConfirmation(createTypeChangeConfirmation(stored, region)));
+    if (isConfirmed) save.run(values);
+  });
 
   return (
     <>
@@ -158,6 +149,10 @@ export function CategoryForm({
         </Section>
       </ScreenScrollView>
       <ActionBar>
+        {/* The type control may be scrolled out of view. */}
+        {formState.isSubmitted && formState.errors.type && (
+          <FieldError message="Check the type above" className="text-center" />
+        )}
         <Button label="Save category" onPress={submitForm} />
       </ActionBar>
     </>
