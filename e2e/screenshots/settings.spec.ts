@@ -5,7 +5,7 @@ import { captureScreen, captureUrls } from './capture-screen';
 
 test('settings', async ({ page }) => {
   await page.goto('/settings?data=sample');
-  await expect(page.getByRole('button', { name: /^Categories, \d/ })).toBeVisible();
+  await expect(page.getByText(/^Last backup/)).toBeVisible();
   await captureScreen(page, 'settings');
   await pressButton(page, /^Week starts on/);
   await captureScreen(page, 'settings-week-start');
