@@ -17,7 +17,8 @@ export function ListRow({ title, subtitle, leading, trailing, ...props }: ListRo
     <Row className="min-h-row" {...props}>
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="shrink grow basis-[45%]">
+        {/* No shrink: Yoga ignores the basis of a sole child that both grows and shrinks. */}
+        <View className="grow basis-[45%]">
           <Text variant="emphasis" numberOfLines={2}>
             {title}
           </Text>
