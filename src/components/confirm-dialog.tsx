@@ -5,7 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS } from '@/theme/tokens';
 
 import { Button } from './button';
-import { useOverlay } from './overlay-stack';
+import { OverlayContent, useOverlay } from './overlay-stack';
 import { Text } from './text';
 
 export interface ConfirmOptions {
@@ -39,9 +39,9 @@ export function ConfirmDialog({
           onPress={handleCancel}
           className="absolute inset-0 bg-backdrop"
         />
-        <View
+        <OverlayContent
           role="alertdialog"
-          onAccessibilityEscape={handleCancel}
+          onClose={handleCancel}
           className="max-h-full w-full max-w-[400px] rounded-sheet bg-surface"
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
@@ -63,7 +63,7 @@ export function ConfirmDialog({
               className="mt-1"
             />
           </ScrollView>
-        </View>
+        </OverlayContent>
       </View>
     </Animated.View>
   );

@@ -1,8 +1,7 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { useOverlay } from './overlay-stack';
+import { OverlayContent, useOverlay } from './overlay-stack';
 import { SHARED_MODAL_PROPS, usePresentedModal } from './use-presented-modal';
 
 const SNAP_POINTS = ['100%'];
@@ -28,9 +27,9 @@ export function FullScreenOverlay({
       backgroundComponent={null}
       handleComponent={null}
     >
-      <View aria-hidden={!isTopmost} onAccessibilityEscape={onClose} className="flex-1">
+      <OverlayContent aria-hidden={!isTopmost} onClose={onClose} className="flex-1">
         {children}
-      </View>
+      </OverlayContent>
     </BottomSheetModal>
   );
 }

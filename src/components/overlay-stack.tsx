@@ -10,7 +10,7 @@ import {
   useId,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View, type ViewProps } from 'react-native';
 
 import { useRequiredContext } from '@/services/use-required-context';
 
@@ -35,6 +35,15 @@ export function OverlayBackground({ children }: PropsWithChildren): ReactNode {
       {children}
     </View>
   );
+}
+
+/** The root view of an overlay's content. VoiceOver's escape gesture calls onClose. */
+export function OverlayContent({
+  onClose,
+  ...props
+}: ViewProps & { onClose: () => void }): ReactNode {
+  // A collapsable view is not its children's native parent, so the gesture would not reach it.
+  return <View collapsable={false} onAccessibilityEscape={onClose} {...props} />;
 }
 
 /**

@@ -13,11 +13,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme-provider';
 
 import { IconButton } from './icon-button';
-import { useOverlay } from './overlay-stack';
+import { OverlayContent, useOverlay } from './overlay-stack';
 import { Text } from './text';
 import { SHARED_MODAL_PROPS, usePresentedModal } from './use-presented-modal';
 
 const FULL_HEIGHT_SNAP_POINTS = ['92%'];
+// By default a drag in any direction moves the sheet, so Android cannot scroll a ChipRow in it.
+const DRAG_ACTIVATION_OFFSETS_Y: [number, number] = [-10, 10];
 
 export const IsInSheetContext = createContext(false);
 
@@ -46,9 +48,9 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
 
   const content = (
     <IsInSheetContext value>
-      <View
+      <OverlayContent
         aria-hidden={!isTopmost}
-        onAccessibilityEscape={onClose}
+        onClose={onClose}
         className={`gap-3 px-gutter ${isFullHeight ? 'flex-1' : ''}`}
         style={{ paddingBottom: isFullHeight ? 0 : insets.bottom + 20 }}
       >
@@ -59,7 +61,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
           <IconButton icon={X} label="Close" onPress={onClose} />
         </View>
         {children}
-      </View>
+      </OverlayContent>
     </IsInSheetContext>
   );
 
@@ -71,6 +73,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       topInset={insets.top}
+      activeOffsetY={DRAG_ACTIVATION_OFFSETS_Y}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={SheetBackdrop}
