@@ -68,6 +68,8 @@ export function Text({
       className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
       style={isTabular ? [TABULAR_STYLE, style] : style}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      // Unlike View, React Native's Text ignores aria-live.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       {...props}
     />
   );

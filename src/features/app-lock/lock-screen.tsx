@@ -12,9 +12,12 @@ import { Logo } from '@/components/logo';
 import { Screen } from '@/components/screen';
 import { ScreenScrollView } from '@/components/screen-scroll-view';
 import { Text } from '@/components/text';
+import { useAnnouncement } from '@/components/use-announcement';
 
 /** The size at which the splash screen draws the logo. */
 export const LOGO_SIZE = 141;
+
+const FAILURE_TITLE = "Couldn't confirm it's you";
 
 interface LockScreenProps {
   hasUnlockFailed: boolean;
@@ -22,6 +25,8 @@ interface LockScreenProps {
 }
 
 export function LockScreen({ hasUnlockFailed, onUnlock }: LockScreenProps): ReactNode {
+  useAnnouncement(hasUnlockFailed ? FAILURE_TITLE : undefined);
+
   return (
     <Screen>
       <ScreenScrollView bottomPadding={4}>
@@ -39,16 +44,14 @@ export function LockScreen({ hasUnlockFailed, onUnlock }: LockScreenProps): Reac
             Use your face, fingerprint or passcode to see your entries.
           </Text>
         </View>
-        <View aria-live="polite">
-          {hasUnlockFailed && (
-            <Banner
-              icon={CircleAlert}
-              tone="danger"
-              title="Couldn't confirm it's you"
-              message="Try again, and choose your phone's passcode when it's offered."
-            />
-          )}
-        </View>
+        {hasUnlockFailed && (
+          <Banner
+            icon={CircleAlert}
+            tone="danger"
+            title={FAILURE_TITLE}
+            message="Try again, and choose your phone's passcode when it's offered."
+          />
+        )}
       </ScreenScrollView>
       <ActionBar>
         <Button label="Unlock" icon={LockOpen} onPress={onUnlock} />
