@@ -10,6 +10,7 @@ import {
   listSources,
   readLocalData,
   readRestoredData,
+  runRestore,
 } from '@test/backup';
 import { setClock } from '@test/clock';
 import { addTransaction, createTestServices } from '@test/database';
@@ -200,6 +201,21 @@ test("deleting this install's backups makes a backup due", async () => {
   await runBackup(install);
 
   await deleteInstallBackups(install, await getInstallId(install));
+
+  expect(await getBackupStatus(install)).toMatchObject({ lastBackupAt: null, isDue: true });
+});
+
+test('deleting the backups from before a reinstall makes a backup due', async () => {
+  const earlierInstall = await createInstall();
+  await addTransaction(earlierInstall.database);
+  await runBackup(earlierInstall);
+  const earlierId = await getInstallId(earlierInstall);
+  // On iOS, secure storage survives an uninstall.
+  const { backupStore, secureStorage } = earlierInstall;
+  const install = { ...(await createInstall(backupStore)), secureStorage };
+  await runRestore(install, (await listSources(backupStore))[0]);
+
+  await deleteInstallBackups(install, earlierId);
 
   expect(await getBackupStatus(install)).toMatchObject({ lastBackupAt: null, isDue: true });
 });

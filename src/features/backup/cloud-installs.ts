@@ -41,9 +41,17 @@ export async function listCloudInstalls(services: Services): Promise<CloudListin
 export function deleteInstallBackups(context: OperationContext, installId: string): Promise<void> {
   return runExclusively(context.backupStore, async () => {
     const store = await openCloudStore(context.backupStore);
-    const files = await listSnapshotFiles(store, installId);
-    if (installId === (await getInstallId(context))) await recordLastBackup(context, null);
-    await deleteSnapshotFiles(store, files);
+    const files = await listSnapshotFiles(store);
+    const currentId = await getInstallId(context);
+    // After a reinstall or a restore, the recorded backup can belong to an earlier install.
+    const keepsOwnBackup =
+      installId !== currentId &&
+      files.some((file) => file.isManifest && file.installId === currentId);
+    if (!keepsOwnBackup) await recordLastBackup(context, null);
+    await deleteSnapshotFiles(
+      store,
+      files.filter((file) => file.installId === installId),
+    );
   });
 }
 
