@@ -7,13 +7,16 @@ import { useOperation } from '@/features/data/use-operation';
 
 import { useBackupControls, useBackupRun } from './backup-run-provider';
 import { postponeReminder, REMINDER_DELAY_DAYS } from './backup-status';
-import { useIsSignedOut } from './cloud-queries';
+import { useIsSignedOut, useIsUploadPending } from './cloud-queries';
 import { useBackupStatus } from './use-backup-status';
 
 /** Tells an owner who has entries that backup is not working. */
 export function BackupReminderBanner(): ReactNode {
   const { data: status } = useBackupStatus();
   const isSignedOut = useIsSignedOut();
+  const isUploadOverdue = useIsUploadPending(
+    status?.isPastUploadDeadline ? status.lastBackupAt : null,
+  );
   const run = useBackupRun();
   const { startBackup } = useBackupControls();
   const postponement = useOperation({
@@ -22,7 +25,7 @@ export function BackupReminderBanner(): ReactNode {
   });
 
   if (!status || status.isReminderPostponed || run.status === 'running') return null;
-  if (!isSignedOut && !status.isOverdue) return null;
+  if (!isSignedOut && !status.isOverdue && !isUploadOverdue) return null;
 
   function openBackupPanel(): void {
     router.navigate('/settings');

@@ -95,6 +95,17 @@ describe('the Backup panel', () => {
 });
 
 describe('the Dashboard reminder', () => {
+  test('appears when iCloud has uploaded nothing for a week', async () => {
+    backupStore.provider = 'icloud';
+    backupStore.list = async () => [{ name: 'pending', size: 1, isUploadPending: true }];
+    await renderWithTransaction('/');
+    expect(screen.queryByText('No backup for a week or more')).toBeNull();
+
+    await returnToAppAt('2027-03-25T09:00:00');
+
+    expect(await screen.findByText('No backup for a week or more')).toBeVisible();
+  });
+
   test('leads a signed-out owner to a first backup', async () => {
     backupStore.scenario = 'signed-out';
     await renderWithTransaction('/');

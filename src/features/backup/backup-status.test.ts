@@ -100,3 +100,14 @@ test('a postponed reminder returns after 30 days', async () => {
   expect((await getStatusOn('2027-03-30')).isReminderPostponed).toBe(true);
   expect((await getStatusOn('2027-03-31')).isReminderPostponed).toBe(false);
 });
+
+test('a later backup does not extend the deadline of a pending upload', async () => {
+  const { list } = install.backupStore;
+  install.backupStore.list = async () =>
+    (await list()).map((file) => ({ ...file, isUploadPending: true }));
+  await runBackup(install);
+  setClock('2027-03-07T09:00:00');
+  await runBackup(install);
+
+  expect((await getStatusOn('2027-03-08')).isPastUploadDeadline).toBe(true);
+});

@@ -15,10 +15,13 @@ const MARKER_KEY = 'backup.marker';
 const FIRST_CHANGE_DATE_KEY = 'backup.firstChangeDate';
 const NEXT_REMINDER_DATE_KEY = 'backup.nextReminderDate';
 
+const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 /** Identifies this install's last complete cloud backup. */
 const markerSchema = v.object({
   revision: v.string(),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  createdAt: timestampSchema,
+  /** createdAt of the oldest snapshot that was not known to have left the device. */
+  pendingSince: timestampSchema,
 });
 const dateSchema = v.pipe(v.string(), v.isoDate());
 
@@ -32,6 +35,8 @@ export interface BackupStatus {
   firstChangeDate: LocalDate | null;
   isDue: boolean;
   isOverdue: boolean;
+  /** An upload that is still pending counts as an overdue backup. */
+  isPastUploadDeadline: boolean;
   isReminderPostponed: boolean;
 }
 
@@ -45,6 +50,7 @@ export async function getBackupStatus({
     readValue(secureStorage, NEXT_REMINDER_DATE_KEY, dateSchema),
   ]);
   const today = getToday();
+  const overdueDate = shiftDate(today, -OVERDUE_DAY_COUNT);
   const recordedBackupAt = (await findSettings(database))?.lastBackupAt ?? null;
   const hasChanges =
     (await hasTransactions(database)) && marker?.revision !== (await getRevision(database));
@@ -58,10 +64,9 @@ export async function getBackupStatus({
     hasChanges,
     firstChangeDate,
     isDue: hasChanges && !isBackedUpToday,
-    isOverdue:
-      hasChanges &&
-      firstChangeDate !== null &&
-      shiftDate(firstChangeDate, OVERDUE_DAY_COUNT) <= today,
+    isOverdue: hasChanges && firstChangeDate !== null && firstChangeDate <= overdueDate,
+    isPastUploadDeadline:
+      marker !== null && formatLocalDate(new Date(marker.pendingSince)) <= overdueDate,
     isReminderPostponed: nextReminderDate !== null && today < nextReminderDate,
   };
 }

@@ -8,6 +8,7 @@ import { getBackupStatus, recordLastBackup } from './backup-status';
 import { checkSignIn, openCloudStore } from './cloud-store';
 import { getInstallId } from './install-id';
 import type { ProgressListener } from './snapshots/progress';
+import { findOldestPendingSnapshot } from './snapshots/snapshot-catalog';
 import { pruneSnapshots, storeSnapshot } from './snapshots/store-snapshot';
 
 export function runBackup(context: OperationContext, onProgress?: ProgressListener): Promise<void> {
@@ -52,7 +53,8 @@ async function uploadSnapshot(
     onProgress,
   });
   const { revision, createdAt } = snapshot.manifest;
-  await recordLastBackup(context, { revision, createdAt });
+  const pendingSince = findOldestPendingSnapshot(catalog)?.manifest.createdAt ?? createdAt;
+  await recordLastBackup(context, { revision, createdAt, pendingSince });
   // The backup is complete even if pruning fails, and the next backup prunes again.
   await Promise.allSettled([pruneSnapshots(repository, catalog, snapshot)]);
 }

@@ -58,6 +58,16 @@ export async function readCatalog(
   return { files, snapshots: sortNewestFirst(snapshots), unreadableSnapshots };
 }
 
+export function findOldestPendingSnapshot({
+  files,
+  snapshots,
+}: SnapshotCatalog): StoredSnapshot | undefined {
+  const pendingIds = new Set(
+    files.filter((file) => file.isUploadPending).map((file) => file.snapshotId),
+  );
+  return snapshots.filter(({ snapshotId }) => pendingIds.has(snapshotId)).at(-1);
+}
+
 export async function readStoredSnapshot(
   store: SnapshotStore,
   { installId, snapshotId }: SnapshotKey,
