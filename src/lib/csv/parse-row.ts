@@ -81,16 +81,10 @@ export function createRowParser(
     );
   }
 
-  function isBalance(row: CsvRow): boolean {
-    return [...labelColumns, mapping.payee, mapping.note].some((index) =>
-      BALANCE_PATTERN.test(getCell(row, index)),
-    );
-  }
-
   return (row) => {
     // An unquoted delimiter has moved the later cells to other columns.
     if (row.cells.slice(columnCount).some(Boolean)) return 'extraCells';
-    if (!isOwnExport && isBalance(row)) return 'summary';
+    if (!isOwnExport && row.cells.some((cell) => BALANCE_PATTERN.test(cell))) return 'summary';
     if (NOT_COMPLETED_TERMS.has(getKey(getCell(row, mapping.status)))) return 'notCompleted';
 
     const dateText = getCell(row, mapping.date);

@@ -1,9 +1,16 @@
 import { isCurrencyCode } from '@/lib/money/currencies';
+import type { TransactionType } from '@/lib/transactions/transaction-type';
 
 import { parseAmountCell } from '../cells/amount-cell';
 import { isWrittenDate } from '../cells/date-cell';
 import type { ColumnMapping } from '../csv-types';
-import { type ColumnSample, matchesMost } from './column-sample';
+import {
+  areMutuallyExclusive,
+  type ColumnSample,
+  isText,
+  listUnassignedColumns,
+  matchesMost,
+} from './column-sample';
 import { getAmountColumn } from './match-headers';
 import { getTermKey } from '../vocabulary/term-key';
 import { findTypeByTerm } from '../vocabulary/value-terms';
@@ -16,9 +23,8 @@ export function inferColumns(
   const mapping = { ...namedMapping };
 
   function findUnassigned(predicate: (value: string) => unknown): ColumnSample[] {
-    const assignedIndexes = Object.values(mapping);
-    return columns.filter(
-      ({ index, values }) => !assignedIndexes.includes(index) && matchesMost(values, predicate),
+    return listUnassignedColumns(columns, mapping).filter(({ values }) =>
+      matchesMost(values, predicate),
     );
   }
 
@@ -42,10 +48,6 @@ function isAmount(value: string): boolean {
   return parseAmountCell(value) !== null && !isWrittenDate(value);
 }
 
-function isText(value: string): boolean {
-  return /\p{L}/u.test(value) && !isWrittenDate(value) && parseAmountCell(value) === null;
-}
-
 function measureDistinctText({ values }: ColumnSample): number {
   return [...new Set(values)].join('').length;
 }
@@ -53,15 +55,21 @@ function measureDistinctText({ values }: ColumnSample): number {
 /** Statements put the amount, or the debit and then the credit, before the running balance. */
 function selectAmountColumns(numericColumns: readonly ColumnSample[]): ColumnMapping {
   // Columns of bare digits are usually row or account numbers, which come first.
-  const formattedColumns = numericColumns.filter(({ values }) => /\D/.test(values.join('')));
-  const [first, second] = formattedColumns.length > 0 ? formattedColumns : numericColumns.slice(-1);
+  const candidates = numericColumns.filter(
+    ({ header, values }) => /\D/.test(values.join('')) || findHeaderType(header),
+  );
+  const [first, second] = candidates.length > 0 ? candidates : numericColumns.slice(-1);
   if (!first) return {};
-  const isPair =
-    second?.index === first.index + 1 &&
-    first.cells.every((cell, rowIndex) => !isNonZero(cell) || !isNonZero(second.cells[rowIndex]));
-  return isPair ? { debit: first.index, credit: second.index } : { amount: first.index };
+  if (second?.index !== first.index + 1 || !areMutuallyExclusive(first, second)) {
+    return { amount: first.index };
+  }
+  const isCreditFirst =
+    findHeaderType(first.header) === 'income' || findHeaderType(second.header) === 'expense';
+  return isCreditFirst
+    ? { credit: first.index, debit: second.index }
+    : { debit: first.index, credit: second.index };
 }
 
-function isNonZero(cell = ''): boolean {
-  return /[1-9]/.test(cell);
+function findHeaderType(header: string): TransactionType | undefined {
+  return header.split(' ').map(getTermKey).map(findTypeByTerm).find(Boolean);
 }

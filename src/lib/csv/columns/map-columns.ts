@@ -4,8 +4,19 @@ import type { ColumnMapping, CsvField, CsvTable } from '../csv-types';
 import { type ColumnSample, matchesMost, sampleColumns } from './column-sample';
 import { inferColumns } from './infer-columns';
 import { getAmountColumn, hasRequiredColumns, matchHeaders, parseHeader } from './match-headers';
+import {
+  findCurrencyColumn,
+  findNoteColumn,
+  findPairedColumn,
+  findTypeColumn,
+} from './unnamed-columns';
 import { getTermKey } from '../vocabulary/term-key';
-import { findTypeByTerm, TRANSFER_TERMS } from '../vocabulary/value-terms';
+import {
+  CARD_TYPE_TERMS,
+  CASH_TERMS,
+  findTypeByTerm,
+  TRANSFER_TERMS,
+} from '../vocabulary/value-terms';
 
 /** Returns the fields of mapping that a combination of columns changes. */
 type MappingRule = (mapping: ColumnMapping, columns: readonly ColumnSample[]) => ColumnMapping;
@@ -17,6 +28,13 @@ const MAPPING_RULES: readonly MappingRule[] = [
   resolveTypeAsCategory,
 ];
 
+const UNNAMED_COLUMN_RULES: readonly MappingRule[] = [
+  findPairedColumn,
+  findTypeColumn,
+  findCurrencyColumn,
+  findNoteColumn,
+];
+
 const MISSING_COLUMN: ColumnSample = { index: -1, header: '', cells: [], values: [] };
 
 /** Chooses each field's column by its header, or by content when the headers are not enough. */
@@ -26,7 +44,11 @@ export function mapColumns(table: CsvTable): { mapping: ColumnMapping; isInferre
     isContentSuitable(field, getColumn(columns, index)),
   );
   for (const applyRule of MAPPING_RULES) Object.assign(mapping, applyRule(mapping, columns));
-  if (hasRequiredColumns(mapping)) return { mapping, isInferred: false };
+  if (hasRequiredColumns(mapping)) {
+    for (const applyRule of UNNAMED_COLUMN_RULES)
+      Object.assign(mapping, applyRule(mapping, columns));
+    return { mapping, isInferred: false };
+  }
 
   const inferredMapping = inferColumns(columns, mapping);
   // With its unreadable dates mapped, a row is reported as invalidDate and not as missingDate.
@@ -53,7 +75,7 @@ function isContentSuitable(field: CsvField, { header, values }: ColumnSample): b
     case 'baseCurrency':
       return !matchesMost(values, isWrittenDate);
     case 'type':
-      return values.some((value) => findTypeByTerm(getTermKey(value)));
+      return hasTypeTerms(values.map(getTermKey));
     case 'note':
       // On some statements, "Details" only repeats the sign.
       return (
@@ -63,6 +85,12 @@ function isContentSuitable(field: CsvField, { header, values }: ColumnSample): b
     default:
       return true;
   }
+}
+
+/** Beside "Cash", "Credit" and "Debit" are payment methods. */
+function hasTypeTerms(keys: readonly string[]): boolean {
+  const hasCash = keys.some((key) => CASH_TERMS.has(key));
+  return keys.some((key) => findTypeByTerm(key) && !(hasCash && CARD_TYPE_TERMS.has(key)));
 }
 
 /** Keeps either the amount or the debit. "Total" beside a debit is a running total. */

@@ -2,8 +2,9 @@ import Papa from 'papaparse';
 
 import { parseAmountCell } from '../cells/amount-cell';
 import { isWrittenDate } from '../cells/date-cell';
-import { hasRequiredColumns, matchHeaders } from '../columns/match-headers';
+import { matchHeaders } from '../columns/match-headers';
 import type { CsvRow } from '../csv-types';
+import { getTableSignature } from './table-signature';
 
 export interface CsvLayout {
   delimiter: string;
@@ -11,11 +12,13 @@ export interface CsvLayout {
   newline: '\n' | '\r';
   /** Spaces precede opening quotes, as in a, "b, c". */
   hasPaddedQuotes: boolean;
+  /** The cells of the row above the header. */
+  titles?: string[];
   headers: string[];
   firstDataRowNumber: number;
 }
 
-interface TableStart extends Pick<CsvLayout, 'headers' | 'firstDataRowNumber'> {
+interface TableStart extends Pick<CsvLayout, 'titles' | 'headers' | 'firstDataRowNumber'> {
   /** Compares the results of different delimiters. */
   score: number;
 }
@@ -53,16 +56,24 @@ export function detectLayout(text: string): CsvLayout | null {
   return candidates.sort((left, right) => right.score - left.score)[0] ?? null;
 }
 
-/** Finds the row that names the most fields, among those that name a date and an amount. */
+/**
+ * Finds the row that names the most fields, among those that name a date and an amount. The table
+ * starts earlier when one that it can be merged with is above it.
+ */
 function findStartByHeader(rows: readonly CsvRow[]): TableStart | undefined {
-  return rows
-    .flatMap(({ cells, rowNumber }) => {
-      const mapping = matchHeaders(cells);
-      if (!hasRequiredColumns(mapping) || cells.some(isWrittenDate)) return [];
-      const score = SAMPLE_ROW_COUNT + Object.keys(mapping).length;
-      return [{ headers: cells, firstDataRowNumber: rowNumber + 1, score }];
-    })
-    .sort((left, right) => right.score - left.score)[0];
+  const starts = rows.flatMap(({ cells, rowNumber }, index) => {
+    const signature = getTableSignature(cells);
+    if (signature === null || cells.some(isWrittenDate)) return [];
+    return {
+      signature,
+      titles: rows[index - 1]?.cells,
+      headers: cells,
+      firstDataRowNumber: rowNumber + 1,
+      score: SAMPLE_ROW_COUNT + Object.keys(matchHeaders(cells)).length,
+    };
+  });
+  const [bestStart] = [...starts].sort((left, right) => right.score - left.score);
+  return starts.find(({ signature }) => signature === bestStart?.signature);
 }
 
 /** Finds the first row with a date and an amount. A row of labels above it is the header. */

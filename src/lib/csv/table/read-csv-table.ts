@@ -8,6 +8,7 @@ import { assertFileSize, CsvFileError } from '../csv-file-error';
 import { MAX_ROW_COUNT } from '../csv-limits';
 import type { CsvRow, CsvTable } from '../csv-types';
 import { createRows, type CsvLayout, detectLayout } from './detect-layout';
+import { mergeTables } from './merge-tables';
 
 const CHUNK_LENGTH = 64 * 1024;
 const MAX_ROW_LENGTH = 4 * CHUNK_LENGTH;
@@ -36,7 +37,7 @@ export async function readCsvTable(
   const csv = layout.hasPaddedQuotes ? removeQuotePadding(text, layout.delimiter) : text;
   const rows = await readRows(csv, layout, onProgress);
   if (rows.length === 0) throw new CsvFileError('empty', 'file must have a row below its header');
-  return { headers: layout.headers, rows };
+  return mergeTables({ headers: layout.headers, rows }, layout.titles ?? []);
 }
 
 /** Papa Parse recognizes a quoted field only when the quote directly follows the delimiter. */

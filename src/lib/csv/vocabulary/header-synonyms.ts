@@ -86,6 +86,6 @@ export const HEADER_SYNONYMS: Record<CsvField, string> = {
   archived: 'archived',
   account: 'account, account name',
   // True or false, or the name of the other account.
-  transfer: 'transfer, transfers, is transfer, transfer account, umbuchung',
-  status: 'status, state, transaction status, statut, état, estado, stato, info',
+  transfer: 'transfer, transfers, is transfer, transfer account, umbuchung, 振替',
+  status: 'status, state, transaction status, statut, état, estado, stato, статус, info',
 };

@@ -10,13 +10,15 @@ function createTermSet(termList: string): ReadonlySet<string> {
 // "Payment" and "sale" are in neither set: their direction depends on the kind of account.
 const EXPENSE_TERMS = createTermSet(`expense, expenses, exp, expenditure, spending, spend, spent,
   debit, dr, d, db, dbit, out, outflow, outgoing, money out, paid out, withdrawal, purchase, false,
+  cash out, direct debit, card purchase,
   ausgabe, ausgaben, ausgang, belastung, soll, s, dépense, dépenses, gasto, gastos, egreso, cargo,
   spesa, spese, uscita, uscite, despesa, despesas, saída, débito, af, debet, uitgave, uitgaven,
   wydatek, wydatki, výdaj, výdaje, utgift, udgift, meno, gider, расход, расходы, витрати,
   pengeluaran, chi, chi tiêu, 支出, 지출`);
 
 const INCOME_TERMS = createTermSet(`income, incomes, inc, revenue, earning, earnings, credit, cr, c,
-  crdt, in, inflow, incoming, money in, paid in, deposit, received, refund, true, einnahme,
+  crdt, in, inflow, incoming, money in, paid in, deposit, received, refund, true, cash in,
+  direct credit, direct deposit, einnahme,
   einnahmen, eingang, gutschrift, haben, h, revenu, revenus, recette, recettes, ingreso, ingresos,
   abono, entrata, entrate, receita, receitas, entrada, crédito, bij, inkomsten, inkomen, przychód,
   przychody, příjem, příjmy, inkomst, inntekt, indtægt, tulo, gelir, доход, доходы, дохід,
@@ -26,6 +28,11 @@ export function findTypeByTerm(termKey: string): TransactionType | undefined {
   if (EXPENSE_TERMS.has(termKey)) return 'expense';
   return INCOME_TERMS.has(termKey) ? 'income' : undefined;
 }
+
+/** Type terms that are also payment methods. */
+export const CARD_TYPE_TERMS = createTermSet('credit, debit, crédito, débito');
+
+export const CASH_TERMS = createTermSet('cash, espèces, efectivo, dinheiro, pix');
 
 /** Categories that identify income in a file with neither signs nor types. */
 export const INCOME_CATEGORY_TERMS = createTermSet(`income, other income, salary, wage, wages,
@@ -51,7 +58,7 @@ export const TRUE_TERMS = createTermSet('true, yes, y, 1, x, wahr, ja, vrai, oui
 export const FALSE_TERMS = createTermSet(`false, no, n, 0, null, none, n/a, falsch, nein, faux, non,
   falso, onwaar, nee`);
 
-// The patterns match a category, a payee or a note as the file spells it.
+// The patterns match a cell as the file spells it.
 
 /** YNAB's "Transfer : Savings", Monefy's "To 'Cash'", and the repayment on a card statement. */
 export const TRANSFER_PATTERN =
@@ -65,4 +72,4 @@ export const TOTAL_PATTERN =
   /^((grand |sub-? ?)?tota+l[es]?|sum|summe|gesamt\w*|balance|saldo|solde|kontostand)\b/i;
 
 export const INCOME_PATTERN =
-  /\b(salary|payroll|paycheck|wages|income|refund|cashback|payment received|thank you|gehalt|salaire)\b/i;
+  /\b(salary|payroll|paycheck|wages|income|refund|cashback|payment received|thank you|pagamento recebido|gehalt|salaire)\b/i;
