@@ -14,5 +14,5 @@ test('a picked file is imported, and its export adds nothing', async ({ page }) 
   await pressButton(page, 'Export 1 entry');
   await chooseCsvFile(page, 'export.csv', await readFile(await (await download).path()));
 
-  await expect(page.getByText('You already have every entry in this file.')).toBeVisible();
+  await expect(page.getByText('You already have 1 entry from this file.')).toBeVisible();
 });

@@ -45,7 +45,7 @@ export function PreviewSummary({
         : dates;
     }
     return duplicates.length > 0
-      ? 'You already have every entry in this file.'
+      ? `You already have ${formatCount(duplicates.length, 'entry', region)} from this file.`
       : 'No row could be read as an entry. See why below, or choose other columns.';
   }
 
