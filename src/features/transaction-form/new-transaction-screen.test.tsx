@@ -92,6 +92,15 @@ describe('saving', () => {
     ]);
   });
 
+  test('an empty form shows the errors of both required fields', async () => {
+    await renderQuickAdd();
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Enter an amount above zero')).toBeVisible();
+    expect(screen.getByText('Choose a category')).toBeVisible();
+  });
+
   test('closing a changed form asks first and keeps the values', async () => {
     await renderQuickAdd();
     await typeAmount('7');

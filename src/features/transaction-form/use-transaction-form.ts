@@ -32,6 +32,8 @@ export function useTransactionForm(defaultValues: TransactionFormValues): Transa
   const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
     defaultValues,
     resolver: valibotResolver(schema),
+    // By default the resolver aborts the schema's pipe at the first invalid field.
+    criteriaMode: 'all',
   });
   const { errors, isDirty, isSubmitted } = formState;
   const values = useWatch({ control, compute: (currentValues) => currentValues });
