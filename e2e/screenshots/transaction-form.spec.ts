@@ -75,6 +75,22 @@ test('recurrence rule editor', async ({ page }) => {
   await captureScreen(page, 'recurrence-rule-edit');
 });
 
+test('ended recurrence rule', async ({ page }) => {
+  await page.goto('/transaction/new?data=onboarded&date=2026-01-01');
+  await typeAmount(page, '90');
+  await pressButton(page, 'Transport');
+  await pressButton(page, /^Date/);
+  await pressButton(page, 'Yearly');
+  await page.getByRole('switch', { name: 'Stop on a date' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save €90.00');
+  await expect(page.getByText(/^Entry saved/)).toBeVisible();
+  await page.goto('/recurrence-rules?data=onboarded');
+  await expect(page.getByText('Ended')).toBeVisible();
+  await pressButton(page, /^Transport/);
+  await captureScreen(page, 'recurrence-rule-ended');
+});
+
 captureUrls([
   { name: 'edit-not-found', url: '/transaction/unknown?data=onboarded', text: 'Go back' },
   {

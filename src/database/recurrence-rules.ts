@@ -5,7 +5,7 @@ import { getDatePart, getTimePart, type LocalTime } from '@/lib/dates/offset-dat
 import { getOccurrenceAfter, type RecurrenceFrequency } from '@/lib/recurrence/recurrence-schedule';
 import { normalizeText } from '@/lib/text/normalize-text';
 
-import { type Database, runAtomically } from './database';
+import type { Database } from './database';
 import type { RecurrenceRulesTable } from './schema/recurrence-tables';
 import { deleteUnusedTags, upsertTags } from './tags';
 import type { TransactionInput } from './transactions';

@@ -26,7 +26,7 @@ export function MonthToDateCard({ monthName, totals }: MonthToDateCardProps): Re
           text={formatBaseMoney(totals.balanceMinor, { showPlusSign: true })}
         />
       </View>
-      <View className="max-w-full items-end">
+      <View className="ml-auto max-w-full items-end">
         <Text variant="secondary" color="content-muted">
           {formatBaseMoney(totals.incomeMinor)} in
         </Text>

@@ -19,10 +19,13 @@ export function RecurrenceRuleRow({ rule }: { rule: RecurrenceRule }): ReactNode
   const title = rule.note ?? rule.categoryName;
   const amountText = formatSignedAmount(rule);
   const frequencyText = FREQUENCY_LABELS[rule.frequency];
+  // No-break spaces keep the date on one line in a narrow row.
+  const nextDateText = `next ${formatShortDate(rule.nextDate, today, region)}`.replaceAll(
+    ' ',
+    '\u00a0',
+  );
   const scheduleText =
-    rule.paused || rule.hasEnded
-      ? frequencyText
-      : `${frequencyText}, next ${formatShortDate(rule.nextDate, today, region)}`;
+    rule.paused || rule.hasEnded ? frequencyText : `${frequencyText}, ${nextDateText}`;
 
   return (
     <ListRow

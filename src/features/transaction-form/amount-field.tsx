@@ -55,7 +55,7 @@ export function AmountField({ form: { values, errors }, onPress }: AmountFieldPr
       </Pressable>
       {isForeign && baseAmountMinor > 0 && (
         <Text variant="secondary" color="content-muted" className="text-center">
-          = {formatMoney(baseAmountMinor, baseCurrency, region)}
+          ≈ {formatMoney(baseAmountMinor, baseCurrency, region)}
         </Text>
       )}
       <FieldError message={errors.amountExpression?.message} className="text-center" />

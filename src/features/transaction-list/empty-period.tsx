@@ -44,7 +44,9 @@ function getEmptyContent({ archivedCount, params, onChange }: EmptyPeriodProps):
   const isToday = params.period === 'day' && !params.date;
   return {
     icon: CalendarDays,
-    title: isToday ? 'No entries today' : `No entries this ${params.period}`,
+    title: isToday
+      ? 'No entries today'
+      : `No entries ${params.date ? 'that' : 'this'} ${params.period}`,
     message: 'What you spend and earn shows up here, day by day.',
     actions: params.date
       ? [{ label: 'Back to today', onPress: () => onChange({ date: undefined }) }]

@@ -143,6 +143,12 @@ describe('rows', () => {
     expect(screen.getByLabelText('Today, −€12.18')).toBeVisible();
   });
 
+  test('a row with no note shows its category once, above its time', async () => {
+    await renderList([{ date: '2027-03-17' }]);
+
+    expect(screen.getByLabelText('Food, −€4.50')).toHaveTextContent('Food12:00−€4.50');
+  });
+
   test('Undo brings an archived row back', async () => {
     await renderList([TRAM]);
     await runRowAction(/^Tram/, 'Archive');

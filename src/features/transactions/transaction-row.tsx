@@ -10,6 +10,9 @@ import { ListRow, type ListRowProps } from '@/components/list-row';
 import { Text } from '@/components/text';
 import type { Transaction } from '@/database/transaction-queries';
 import { useSettings } from '@/features/data/settings-context';
+import { formatTime } from '@/lib/dates/format-date';
+import { getTimePart } from '@/lib/dates/offset-date-time';
+import { useRegion } from '@/services/region-provider';
 
 import { useSignedAmountFormatter } from './use-signed-amount-formatter';
 
@@ -104,6 +107,11 @@ export const TransactionRow = memo(function TransactionRow({
 
 function TransactionSummary({ transaction }: { transaction: Transaction }): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const region = useRegion();
+  // Without a note, the category is already the row's title.
+  const leadingText = transaction.note
+    ? transaction.categoryName
+    : formatTime(getTimePart(transaction.occurredAt), region);
   const tagLabels = transaction.tagNames.map((name) => `#${name}`);
   return (
     <View className="flex-row items-center gap-1.5">
@@ -117,7 +125,7 @@ function TransactionSummary({ transaction }: { transaction: Transaction }): Reac
         numberOfLines={fontScale > 1 ? 2 : 1}
         className="shrink"
       >
-        {[transaction.categoryName, ...tagLabels].join('\u2002')}
+        {[leadingText, ...tagLabels].join('\u2002')}
       </Text>
       {transaction.receiptImagePath && <Icon icon={Paperclip} color="content-muted" size={14} />}
       {transaction.recurrenceRuleId && <Icon icon={Repeat} color="content-muted" size={14} />}

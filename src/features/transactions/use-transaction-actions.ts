@@ -53,7 +53,7 @@ export function useTransactionActions({
       const isConfirmed = await requestConfirmation({
         title: 'Delete this entry?',
         message:
-          "It leaves your totals, and this can't be undone. To hide it and keep it in your totals, archive it instead.",
+          "This removes it from your totals and can't be undone. To just hide it, archive it.",
         confirmLabel: 'Delete entry',
         isDestructive: true,
       });
