@@ -15,4 +15,14 @@ export function installBrowserPolyfills(): void {
   const style = document.createElement('style');
   style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
   document.head.append(style);
+
+  // A browser scrolls a clipped view to reveal a focused field, which would displace a sheet.
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden')
+        target.scrollTop = 0;
+    },
+    { capture: true },
+  );
 }

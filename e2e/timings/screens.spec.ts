@@ -1,9 +1,10 @@
 // Times screens in the exported preview with the CPU slowed four times, at two database sizes.
-import { expect } from '@playwright/test';
+// It uses the real clock, because Playwright's fake one delays timers and animation frames.
+import { expect, test } from '@playwright/test';
 
 import { calculateMedian } from '@/lib/math/statistics';
 
-import { pressButton, test, typeAmount } from '../preview';
+import { pressButton, typeAmount } from '../preview';
 
 const CPU_SLOWDOWN = 4;
 const SAMPLE_COUNT = 7;

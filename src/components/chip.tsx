@@ -54,7 +54,7 @@ export function Chip({
       {LeadingIcon && (
         <LeadingIcon size={18} color={iconColorHex && !isSelected ? iconColorHex : colors[color]} />
       )}
-      <Text variant="label" color={color} numberOfLines={1} className="shrink">
+      <Text variant="label" color={color} numberOfLines={2} className="shrink">
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}

@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
@@ -15,7 +16,8 @@ import { useAnnouncement } from './use-announcement';
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 7000;
 // The height of the tab bar and the floating actions.
-const BOTTOM_OFFSET = 160;
+const TAB_SCREEN_OFFSET = 160;
+const ACTION_BAR_OFFSET = 80;
 
 export interface ToastOptions {
   message: string;
@@ -30,10 +32,12 @@ export function Toast({
   onDismiss,
 }: ToastOptions & { onDismiss: () => void }): ReactNode {
   const insets = useSafeAreaInsets();
+  const segments: string[] = useSegments();
+  const bottomOffset = segments.includes('(tabs)') ? TAB_SCREEN_OFFSET : ACTION_BAR_OFFSET;
   const timeoutMs = action || isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
   // An error appears at the top, where it covers neither a form's keypad nor its Save button, and
   // where the keyboard cannot cover it.
-  const position = isError ? { top: insets.top + 60 } : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const position = isError ? { top: insets.top + 60 } : { bottom: insets.bottom + bottomOffset };
 
   useAnnouncement(message);
   useEffect(() => {

@@ -75,7 +75,7 @@ export function ConversionPreview({ summary, rate }: ConversionPreviewProps): Re
           >
             {tile}
             <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-              <View className="shrink grow basis-1/2">
+              <View className="grow basis-1/2">
                 <Text variant="emphasis" numberOfLines={1}>
                   {title}
                 </Text>

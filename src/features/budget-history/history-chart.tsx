@@ -117,7 +117,7 @@ function ChartFooter({ pages, pageIndex, onPageChange }: ChartFooterProps): Reac
         variant="caption"
         color="content-muted"
         aria-live="polite"
-        className="pointer-events-none -mx-3 flex-1 py-1 text-center"
+        className="flex-1 py-1 text-center"
       >
         {pageIndex > 0 ? pages[pageIndex]?.title : 'Dashed line: your limit at the time'}
       </Text>
