@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useRef } from 'react';
@@ -14,6 +13,7 @@ import { Text } from '@/components/text';
 import { useToast } from '@/components/toast-provider';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { RateField } from '@/features/currencies/rate-field';
+import { createFormResolver } from '@/features/data/create-form-resolver';
 import { useOperation } from '@/features/data/use-operation';
 import { useSnapshotUndo } from '@/features/restore/use-snapshot-undo';
 
@@ -31,7 +31,7 @@ export function ConversionForm({ summary }: { summary: ConversionSummary }): Rea
   const isCommittedRef = useRef(false);
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { rate: suggestedRate },
-    resolver: valibotResolver(createConversionFormSchema(summary)),
+    resolver: createFormResolver(createConversionFormSchema(summary)),
   });
   const { field: rateField, fieldState } = useController({ control, name: 'rate' });
 

@@ -1,9 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type FieldErrors, useForm, type UseFormSetValue, useWatch } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import type { Budget } from '@/database/budget-queries';
 import type { BudgetInput } from '@/database/budget-writes';
+import { createFormResolver } from '@/features/data/create-form-resolver';
 import { useSettings } from '@/features/data/settings-context';
 import { useRegion } from '@/services/region-provider';
 import { useToday } from '@/services/today-provider';
@@ -32,7 +32,7 @@ export function useBudgetForm(budget: Budget | null): BudgetFormState {
   const moneyFormat = { baseCurrency: useSettings().baseCurrency, region: useRegion() };
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: createBudgetFormValues(budget, useToday(), moneyFormat),
-    resolver: valibotResolver(createBudgetFormSchema(moneyFormat)),
+    resolver: createFormResolver(createBudgetFormSchema(moneyFormat)),
   });
   const { errors, isDirty, isSubmitted } = formState;
   const values = useWatch({ control, compute: (currentValues) => currentValues });

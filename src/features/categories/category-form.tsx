@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
@@ -19,6 +18,7 @@ import { SwitchRow } from '@/components/switch-row';
 import { TextField } from '@/components/text-field';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { insertCategory } from '@/database/categories';
+import { createFormResolver } from '@/features/data/create-form-resolver';
 import { useOperation } from '@/features/data/use-operation';
 import { TRANSACTION_TYPE_OPTIONS } from '@/features/transactions/transaction-type-options';
 import { hasCategorizedRecords } from '@/lib/categories/category-usage';
@@ -47,7 +47,7 @@ export function CategoryForm({
   const requestConfirmation = useConfirmation();
   const { control, formState, handleSubmit, trigger } = useForm({
     defaultValues,
-    resolver: valibotResolver(createCategoryFormSchema({ stored, otherCategories })),
+    resolver: createFormResolver(createCategoryFormSchema({ stored, otherCategories })),
   });
   const { field: typeField } = useController({ control, name: 'type' });
   const { field: colorField } = useController({ control, name: 'colorHex' });

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -16,6 +15,7 @@ import { TextField } from '@/components/text-field';
 import { useToast } from '@/components/toast-provider';
 import { useDiscardGuard } from '@/components/use-discard-guard';
 import { deleteTag, renameTag, type UsedTag } from '@/database/tags';
+import { createFormResolver } from '@/features/data/create-form-resolver';
 import { useOperation } from '@/features/data/use-operation';
 import { normalizeTagName, tagNameSchema } from '@/lib/tags/tag-name';
 import { formatUsageCounts } from '@/lib/transactions/format-usage-counts';
@@ -34,7 +34,7 @@ export function TagForm({ tag, allTags }: TagFormProps): ReactNode {
   const requestConfirmation = useConfirmation();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { name: tag.name },
-    resolver: valibotResolver(tagFormSchema),
+    resolver: createFormResolver(tagFormSchema),
   });
   const { field: nameField, fieldState } = useController({ control, name: 'name' });
   const closeScreen = useDiscardGuard(formState.isDirty);

@@ -1,8 +1,8 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useCallback } from 'react';
 import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 
 import { useDiscardGuard } from '@/components/use-discard-guard';
+import { createFormResolver } from '@/features/data/create-form-resolver';
 import { useSettings } from '@/features/data/settings-context';
 import { useDraftCleanup } from '@/features/receipts/use-draft-cleanup';
 import { useRegion } from '@/services/region-provider';
@@ -31,7 +31,7 @@ export function useTransactionForm(defaultValues: TransactionFormValues): Transa
   });
   const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
     defaultValues,
-    resolver: valibotResolver(schema),
+    resolver: createFormResolver(schema),
     // By default the resolver aborts the schema's pipe at the first invalid field.
     criteriaMode: 'all',
   });
