@@ -4,7 +4,7 @@ import { pressButton, test, typeAmount } from '../preview';
 
 test('a new owner logs an expense that is still there after a restart', async ({ page }) => {
   await page.goto('/');
-  await pressButton(page, /^Main currency/);
+  await pressButton(page, /^Base currency/);
   await page.getByRole('textbox', { name: 'Search currencies' }).fill('euro');
   await page.getByRole('radio', { name: 'Euro, EUR' }).click();
   await pressButton(page, 'Get started');

@@ -7,7 +7,7 @@ test('first run', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('Know where it goes.')).toBeVisible();
   await captureScreen(page, 'welcome');
-  await pressButton(page, /^Main currency/);
+  await pressButton(page, /^Base currency/);
   await captureScreen(page, 'currency-sheet');
   await page.getByRole('radio', { name: 'Euro, EUR' }).click();
   await pressButton(page, 'Get started');

@@ -27,7 +27,7 @@ export function FloatingActions({ primary, secondary }: FloatingActionsProps): R
   return (
     <View
       pointerEvents="box-none"
-      className={`absolute inset-x-0 items-center justify-center ${isCompact ? 'bottom-2.5' : 'bottom-4'}`}
+      className={`absolute inset-x-0 z-10 items-center justify-center ${isCompact ? 'bottom-2.5' : 'bottom-4'}`}
     >
       <Pressable role="button" aria-label={primary.label} onPress={() => primary.onPress()}>
         {({ pressed }) => (

@@ -3,6 +3,7 @@ import { type PressableProps, View } from 'react-native';
 
 import { Row } from './row';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface ListRowProps extends Omit<PressableProps, 'children'> {
   title: string;
@@ -13,12 +14,13 @@ export interface ListRowProps extends Omit<PressableProps, 'children'> {
 }
 
 export function ListRow({ title, subtitle, leading, trailing, ...props }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Row className="min-h-row" {...props}>
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
         {/* No shrink: Yoga ignores the basis of a sole child that both grows and shrinks. */}
-        <View className="grow basis-[45%]">
+        <View className={`grow ${isLargeText ? 'basis-full' : 'basis-[45%]'}`}>
           <Text variant="emphasis" numberOfLines={2}>
             {title}
           </Text>

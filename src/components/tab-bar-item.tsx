@@ -29,11 +29,7 @@ export function TabBarItem({ icon, label, isSelected, onPress }: TabBarItemProps
       >
         <Icon icon={icon} color={isSelected ? 'on-primary' : 'content-muted'} size={22} />
       </View>
-      <Text
-        variant="tab"
-        color={isSelected ? 'content' : 'content-muted'}
-        maxFontSizeMultiplier={1.15}
-      >
+      <Text variant="tab" color={isSelected ? 'content' : 'content-muted'} allowFontScaling={false}>
         {label}
       </Text>
     </Pressable>

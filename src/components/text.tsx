@@ -29,6 +29,7 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   subtitle: 1.6,
   heading: 1.8,
+  button: 1.4,
 };
 
 const COLOR_CLASSES = {

@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useConfirmation } from './confirm-provider';
+import { useToast } from './toast-provider';
 import { useCloseScreen } from './use-close-screen';
 
 /**
@@ -14,6 +15,10 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const requestConfirmation = useConfirmation();
   const closeScreen = useCloseScreen();
   const isBypassedRef = useRef(false);
+  const { dismissToast } = useToast();
+
+  // An earlier screen's toast would cover the form, and its action could lead away from it.
+  useEffect(() => dismissToast(), [dismissToast]);
 
   usePreventRemove(isDirty, async ({ data }) => {
     const shouldLeave =

@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { runBackup } from '@/features/backup/cloud-backup';
 import { addReceiptTransaction, createInstall } from '@test/backup';
 import { setClock } from '@test/clock';
-import { addTransaction, createTestServices, listStoredTransactions } from '@test/database';
+import {
+  addTransaction,
+  createFakeNotifications,
+  createTestServices,
+  listStoredTransactions,
+} from '@test/database';
 import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
@@ -28,6 +33,18 @@ test('acceptance: a backup restored on first run opens the Dashboard', async () 
   await restoreCloudBackup();
 
   expect(await screen.findByText('From the old phone')).toBeVisible();
+});
+
+test('acceptance: a restore on first run asks for the notification permission', async () => {
+  const notifications = createFakeNotifications('undetermined');
+  const backupStore = await createCloudWithBackup();
+  await renderApp({ settings: null, services: { backupStore, notifications } });
+
+  await pressButton('Restore from a backup');
+  await restoreCloudBackup();
+  await screen.findByText('From the old phone');
+
+  expect(notifications.permission).toBe('granted');
 });
 
 test('acceptance: a restore from Settings can be undone', async () => {

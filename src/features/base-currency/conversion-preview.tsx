@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { CategoryTile } from '@/components/category-tile';
 import { IconTile } from '@/components/icon-tile';
+import { RowAmount } from '@/components/row-amount';
 import { RowGroup } from '@/components/row-group';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money/format-money';
@@ -79,18 +80,12 @@ export function ConversionPreview({ summary, rate }: ConversionPreviewProps): Re
                 <Text variant="emphasis" numberOfLines={1}>
                   {title}
                 </Text>
-                <Text variant="secondary" color="content-muted" isTabular>
-                  {previousText}
-                </Text>
+                <RowAmount text={previousText} variant="secondary" color="content-muted" />
               </View>
-              <Text
-                variant="emphasis"
+              <RowAmount
+                text={convertedText ?? '–'}
                 color={convertedText ? 'content' : 'content-muted'}
-                isTabular
-                className="max-w-full"
-              >
-                {convertedText ?? '–'}
-              </Text>
+              />
             </View>
           </View>
         );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { TextLink } from '@/components/text-link';
-import { getTotals } from '@/database/transaction-totals';
+import { getExpenseTotal } from '@/database/transaction-totals';
 import { useSettings } from '@/features/data/settings-context';
 import { useDatabaseQuery } from '@/features/data/use-database-query';
 import { useMoneyFormatter } from '@/features/data/use-money-formatter';
@@ -54,27 +54,24 @@ function PreviousSpending({ form, onUse }: PreviousSpendingProps): ReactNode {
   const formatBaseMoney = useMoneyFormatter();
   const { period, categoryIds } = form.values;
   const range = getBudgetRange(period, useToday(), useSettings().weekStart, -1);
-  const { data: totals } = useDatabaseQuery(['previous-spending', range, categoryIds], (database) =>
-    getTotals(database, { range, categoryIds }),
+  const { data: spentMinor } = useDatabaseQuery(
+    ['previous-spending', range, categoryIds],
+    (database) => getExpenseTotal(database, { range, categoryIds }),
   );
-  const spentMinor = totals?.expenseMinor ?? 0;
-  const amountText = spentMinor > 0 ? formatBaseMoney(spentMinor) : 'nothing';
+  if (!spentMinor) return null;
+  const amountText = formatBaseMoney(spentMinor);
   const scopeText = categoryIds.length > 0 ? ' on this' : '';
 
   return (
     <View className="-mb-1 min-h-12 flex-row items-center gap-3">
-      {totals && (
-        <Text variant="secondary" color="content-muted" className="flex-1">
-          {`Last ${BUDGET_PERIOD_UNITS[period]} you spent ${amountText}${scopeText}.`}
-        </Text>
-      )}
-      {spentMinor > 0 && (
-        <TextLink
-          label="Use that"
-          accessibilityLabel={`Use ${amountText} as the limit`}
-          onPress={() => onUse(spentMinor)}
-        />
-      )}
+      <Text variant="secondary" color="content-muted" className="flex-1">
+        {`Last ${BUDGET_PERIOD_UNITS[period]} you spent ${amountText}${scopeText}.`}
+      </Text>
+      <TextLink
+        label="Use that"
+        accessibilityLabel={`Use ${amountText} as the limit`}
+        onPress={() => onUse(spentMinor)}
+      />
     </View>
   );
 }

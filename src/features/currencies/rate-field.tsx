@@ -6,11 +6,13 @@ import { Chip } from '@/components/chip';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
-import { invertRate } from '@/lib/money/conversion';
+import { findInverseQuote, invertRate } from '@/lib/money/conversion';
 import { formatDecimalInput, parseDecimalInput } from '@/lib/money/parse-decimal-input';
 import { useRegion } from '@/services/region-provider';
 
 const MAX_RATE_LENGTH = 32;
+// Larger text would leave no room for the digits between the two currency codes.
+const MAX_FONT_SCALE = 1.3;
 
 interface RateFieldProps {
   sourceCurrency: string;
@@ -33,8 +35,9 @@ export function RateField({
   const region = useRegion();
   // Kept beside text, so that flipping the field never rounds the rate.
   const [rate, setRate] = useState(initialRate);
-  const [text, setText] = useState(formatDecimalInput(initialRate ?? '', region));
-  const [isInverted, setIsInverted] = useState(false);
+  const inverseQuote = initialRate && findInverseQuote(initialRate);
+  const [text, setText] = useState(formatDecimalInput(inverseQuote ?? initialRate ?? '', region));
+  const [isInverted, setIsInverted] = useState(inverseQuote !== null);
   const input = parseDecimalInput(text, region);
   const unitCurrency = isInverted ? targetCurrency : sourceCurrency;
   const quoteCurrency = isInverted ? sourceCurrency : targetCurrency;
@@ -63,13 +66,20 @@ export function RateField({
         autoFocus
         inputMode="decimal"
         maxLength={MAX_RATE_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
         onChangeText={handleChangeText}
         errorMessage={input.status === 'ambiguous' ? undefined : errorMessage}
-        leading={<Text variant="emphasis">1 {unitCurrency} =</Text>}
+        leading={
+          <Text variant="emphasis" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            1 {unitCurrency} =
+          </Text>
+        }
         trailing={
           <View className="-mr-4 flex-row items-center">
-            <Text variant="emphasis">{quoteCurrency}</Text>
+            <Text variant="emphasis" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {quoteCurrency}
+            </Text>
             <IconButton
               icon={ArrowUpDown}
               label="Flip the rate"

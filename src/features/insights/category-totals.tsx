@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CategoryTile } from '@/components/category-tile';
 import { Meter } from '@/components/meter';
 import { Row } from '@/components/row';
+import { RowAmount } from '@/components/row-amount';
 import { Text } from '@/components/text';
 import type { CategoryTotal } from '@/database/spending-queries';
 import { useMoneyFormatter } from '@/features/data/use-money-formatter';
@@ -56,7 +57,7 @@ function CategoryTotalRow({ total, sharePct, onPress }: CategoryTotalRowProps): 
       <CategoryTile icon={total.icon} colorHex={total.colorHex} />
       <View className="flex-1 gap-1.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <View className="shrink flex-row items-center gap-2">
+          <View className="shrink flex-row flex-wrap items-center gap-x-2">
             <Text variant="emphasis" className="shrink">
               {total.name}
             </Text>
@@ -64,9 +65,7 @@ function CategoryTotalRow({ total, sharePct, onPress }: CategoryTotalRowProps): 
               {shareText}
             </Text>
           </View>
-          <Text variant="emphasis" isTabular className="shrink">
-            {amountText}
-          </Text>
+          <RowAmount text={amountText} />
         </View>
         <View aria-hidden>
           <Meter label={total.name} valuePct={Math.max(sharePct, 1)} colorHex={total.colorHex} />

@@ -5,6 +5,7 @@ import { Button } from '@/components/button';
 import { Chip } from '@/components/chip';
 import { PeriodStepper } from '@/components/period-stepper';
 import { Sheet } from '@/components/sheet';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { formatMonthAndYear, formatShortMonthName } from '@/lib/dates/format-date';
 import type { LocalDate } from '@/lib/dates/local-date';
 import { getMonthRange } from '@/lib/dates/periods';
@@ -20,6 +21,7 @@ interface MonthSheetProps {
 }
 
 export function MonthSheet({ selectedMonthStart, onSelect, onClose }: MonthSheetProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const [yearStart, setYearStart] = useState(`${selectedMonthStart.slice(0, 4)}-01-01`);
   const monthStarts = Array.from(
@@ -43,7 +45,10 @@ export function MonthSheet({ selectedMonthStart, onSelect, onClose }: MonthSheet
       />
       <View className="flex-row flex-wrap gap-2">
         {monthStarts.map((monthStart) => (
-          <View key={monthStart} className="min-w-[28%] flex-1">
+          <View
+            key={monthStart}
+            className={`flex-1 ${isLargeText ? 'min-w-[45%]' : 'min-w-[28%]'}`}
+          >
             <Chip
               label={formatShortMonthName(monthStart)}
               accessibilityLabel={formatMonthAndYear(monthStart)}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/list-row';
+import { RowAmount } from '@/components/row-amount';
 import { Section } from '@/components/section';
-import { Text } from '@/components/text';
 import type { TagTotal } from '@/database/spending-queries';
 import { useMoneyFormatter } from '@/features/data/use-money-formatter';
 import type { DateRange } from '@/lib/dates/periods';
@@ -25,11 +25,7 @@ export function TagTotals({ month, totals }: TagTotalsProps): ReactNode {
             key={id}
             aria-label={`Tagged ${name}, ${formatBaseMoney(spentMinor)}`}
             title={`#${name}`}
-            trailing={
-              <Text variant="emphasis" isTabular>
-                {formatBaseMoney(spentMinor)}
-              </Text>
-            }
+            trailing={<RowAmount text={formatBaseMoney(spentMinor)} />}
             onPress={() => openExpenseList({ period: 'month', date: month.start, tagId: id })}
             className="min-h-[50px]"
           />

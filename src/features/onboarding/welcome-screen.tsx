@@ -34,11 +34,11 @@ export function WelcomeScreen(): ReactNode {
         message="Log a coffee in three taps, or just photograph the receipt. No account, no ads, no tracking."
       >
         <Text variant="secondary" color="content-muted" className="mt-3">
-          Your main currency
+          Your base currency
         </Text>
         <RowGroup>
           <ListRow
-            aria-label={`Main currency, ${currencyName}`}
+            aria-label={`Base currency, ${currencyName}`}
             leading={<CurrencyTile currency={currency} />}
             title={currencyName}
             subtitle={`Totals use ${currency}`}

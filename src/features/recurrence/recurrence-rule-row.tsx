@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { CategoryTile } from '@/components/category-tile';
 import { ListRow } from '@/components/list-row';
-import { Text } from '@/components/text';
+import { RowAmount } from '@/components/row-amount';
 import type { RecurrenceRule } from '@/database/recurrence-rules';
 import { useSignedAmountFormatter } from '@/features/transactions/use-signed-amount-formatter';
 import { formatShortDate } from '@/lib/dates/format-date';
@@ -34,13 +34,10 @@ export function RecurrenceRuleRow({ rule }: { rule: RecurrenceRule }): ReactNode
       title={title}
       subtitle={scheduleText}
       trailing={
-        <Text
-          variant="emphasis"
+        <RowAmount
+          text={amountText}
           color={rule.type === 'income' ? 'success-content' : 'content'}
-          isTabular
-        >
-          {amountText}
-        </Text>
+        />
       }
       onPress={() => router.navigate(`/recurrence-rule/${rule.id}`)}
     />

@@ -36,7 +36,7 @@ describe('first run', () => {
   test('stores a currency found by searching', async () => {
     const { database } = await renderApp({ settings: null });
 
-    await pressButton('Main currency, Euro');
+    await pressButton('Base currency, Euro');
     await typeText('Search currencies', 'yen');
     await pressByRole('radio', 'Japanese Yen, JPY');
     await pressButton('Get started');

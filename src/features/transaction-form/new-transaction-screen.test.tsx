@@ -227,6 +227,17 @@ describe('rate', () => {
     expect(screen.getByText('USD 10.00 = €8.00')).toBeVisible();
   });
 
+  test('is shown in the direction that it was typed', async () => {
+    await renderQuickAdd();
+    await selectCurrency('JPY');
+
+    await pressButton('Flip the rate');
+    await typeText('Exchange rate', '150');
+    await pressButton('Done');
+
+    expect(screen.getByText('1 EUR = 150 JPY')).toBeVisible();
+  });
+
   test('asks which reading of "27,500" is meant in en-US', async () => {
     await renderQuickAdd({
       settings: { baseCurrency: 'VND' },
@@ -306,6 +317,16 @@ describe('note and tags', () => {
     await pressButton('Tram');
 
     expect(screen.getByRole('button', { name: 'Leisure' })).toBeSelected();
+  });
+
+  test('a comma separates tags', async () => {
+    await renderQuickAdd();
+    await pressButton('Tags');
+
+    await typeText('Add a tag', 'Work, Treat');
+    await pressButton('Done');
+
+    expect(screen.getByText('#work #treat')).toBeVisible();
   });
 
   test('a tag that is still being typed is kept when the sheet closes', async () => {

@@ -63,6 +63,15 @@ function TagsEditor({ initialNames, onChange, onDone }: TagsEditorProps): ReactN
     onChange(appendTagName(nextNames, nextText));
   }
 
+  /** A comma completes a tag. A name that is too long stays in the field with its error. */
+  function handleChangeText(nextText: string): void {
+    const parts = nextText.split(',');
+    const completedParts = parts.slice(0, -1).filter(normalizeTagName);
+    if (completedParts.every((part) => v.is(tagNameSchema, part)))
+      updateTags(completedParts.reduce(appendTagName, selectedNames), parts.at(-1) ?? '');
+    else updateTags(selectedNames, nextText);
+  }
+
   return (
     <>
       <TextField
@@ -74,7 +83,7 @@ function TagsEditor({ initialNames, onChange, onDone }: TagsEditorProps): ReactN
         placeholder="holiday, work, gift"
         leading={<Text color="content-muted">#</Text>}
         value={text}
-        onChangeText={(nextText) => updateTags(selectedNames, nextText)}
+        onChangeText={handleChangeText}
         submitBehavior="submit"
         onSubmitEditing={() => {
           if (!errorMessage) updateTags(appendTagName(selectedNames, text), '');

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +6,6 @@ import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-error';
 import { ScreenHeader } from '@/components/screen-header';
 import { SegmentedControl } from '@/components/segmented-control';
-import { useToast } from '@/components/toast-provider';
 import { useIsShortScreen } from '@/components/use-is-short-screen';
 import { useSettings } from '@/features/data/settings-context';
 import { TRANSACTION_TYPE_OPTIONS } from '@/features/transactions/transaction-type-options';
@@ -43,7 +42,6 @@ export function TransactionForm({
 }: TransactionFormProps): ReactNode {
   const { values, errors, setValues } = form;
   const insets = useSafeAreaInsets();
-  const { dismissToast } = useToast();
   const [openSheet, setOpenSheet] = useState<FormSheetName | null>(null);
   const [isKeypadVisible, setIsKeypadVisible] = useState(values.amountExpression === '');
   const isShortScreen = useIsShortScreen();
@@ -55,9 +53,6 @@ export function TransactionForm({
     (categoryId: string) => setValues({ categoryId, isCategorySuggested: false }),
     [setValues],
   );
-
-  // The previous save's toast would cover the keypad.
-  useEffect(() => dismissToast(), [dismissToast]);
 
   function handleSave(): void {
     // Choosing a new currency asks for its rate at once. A scanned one has not asked yet.

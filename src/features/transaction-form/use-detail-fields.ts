@@ -4,6 +4,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 
 import { useSettings } from '@/features/data/settings-context';
+import { findInverseQuote } from '@/lib/money/conversion';
 import { formatDecimalInput } from '@/lib/money/parse-decimal-input';
 import { useRegion } from '@/services/region-provider';
 
@@ -45,13 +46,18 @@ export function useDetailFields(
   ];
   if (currency === baseCurrency || subject === 'recurrenceRule') return fields;
 
+  function formatRate(rate: string): string {
+    const inverseQuote = findInverseQuote(rate);
+    return inverseQuote
+      ? `1 ${baseCurrency} = ${formatDecimalInput(inverseQuote, region)} ${currency}`
+      : `1 ${currency} = ${formatDecimalInput(rate, region)} ${baseCurrency}`;
+  }
+
   const rateField: DetailField = {
     sheet: 'rate',
     icon: ArrowLeftRight,
     label: 'Rate',
-    value: rateToBase
-      ? `1 ${currency} = ${formatDecimalInput(rateToBase, region)} ${baseCurrency}`
-      : '',
+    value: rateToBase ? formatRate(rateToBase) : '',
     errorMessage: errors.rateToBase?.message,
   };
   return [rateField, ...fields];

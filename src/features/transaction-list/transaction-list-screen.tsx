@@ -85,6 +85,10 @@ function TransactionListScreen({ isTab }: { isTab: boolean }): ReactNode {
   return (
     <Screen>
       {isTitleFixed && titleBar}
+      {/* Before the list, so that a screen reader reaches it without passing every row. */}
+      {isTab && !isError && (
+        <AddTransactionActions date={params.period === 'day' ? params.date : undefined} />
+      )}
       <TransactionList
         query={query}
         resetKey={JSON.stringify(params)}
@@ -95,9 +99,6 @@ function TransactionListScreen({ isTab }: { isTab: boolean }): ReactNode {
         errorTitle="Couldn't load your entries"
         bottomPadding={isTab ? FLOATING_ACTIONS_CLEARANCE : insets.bottom + 24}
       />
-      {isTab && !isError && (
-        <AddTransactionActions date={params.period === 'day' ? params.date : undefined} />
-      )}
       {filterScope && (
         <FilterSheet
           scope={filterScope}

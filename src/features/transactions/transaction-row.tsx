@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { CategoryTile } from '@/components/category-tile';
 import { Icon } from '@/components/icon';
 import { ListRow, type ListRowProps } from '@/components/list-row';
+import { RowAmount } from '@/components/row-amount';
 import { Text } from '@/components/text';
 import type { Transaction } from '@/database/transaction-queries';
 import { useSettings } from '@/features/data/settings-context';
@@ -15,11 +16,6 @@ import { getTimePart } from '@/lib/dates/offset-date-time';
 import { useRegion } from '@/services/region-provider';
 
 import { useSignedAmountFormatter } from './use-signed-amount-formatter';
-
-// The screen gutters, the row's padding and the category tile.
-const RESERVED_WIDTH = 124;
-// An upper bound of the mean character width in an amount, at a font scale of 1.
-const AMOUNT_CHARACTER_WIDTH = 9.6;
 
 interface TransactionRowProps extends Pick<
   ListRowProps,
@@ -35,7 +31,6 @@ export const TransactionRow = memo(function TransactionRow({
 }: TransactionRowProps): ReactNode {
   const { baseCurrency } = useSettings();
   const formatSignedAmount = useSignedAmountFormatter();
-  const { width } = useWindowDimensions();
   const { type, note, categoryName, tagNames } = transaction;
   const amountText = formatSignedAmount(transaction);
   const baseAmountText =
@@ -46,12 +41,6 @@ export const TransactionRow = memo(function TransactionRow({
           amountMinor: transaction.baseAmountMinor,
           currency: baseCurrency,
         });
-  // With large text, a long amount stops growing before it would break across lines.
-  const amountLength = Math.max(amountText.length, baseAmountText?.length ?? 0);
-  const maxAmountScale = Math.max(
-    (width - RESERVED_WIDTH) / (amountLength * AMOUNT_CHARACTER_WIDTH),
-    1,
-  );
 
   const labelParts = [
     note,
@@ -74,23 +63,9 @@ export const TransactionRow = memo(function TransactionRow({
       subtitle={<TransactionSummary transaction={transaction} />}
       trailing={
         <>
-          <Text
-            variant="emphasis"
-            color={type === 'income' ? 'success-content' : 'content'}
-            isTabular
-            maxFontSizeMultiplier={maxAmountScale}
-          >
-            {amountText}
-          </Text>
+          <RowAmount text={amountText} color={type === 'income' ? 'success-content' : 'content'} />
           {baseAmountText && (
-            <Text
-              variant="secondary"
-              color="content-muted"
-              isTabular
-              maxFontSizeMultiplier={maxAmountScale}
-            >
-              {baseAmountText}
-            </Text>
+            <RowAmount text={baseAmountText} variant="secondary" color="content-muted" />
           )}
           {transaction.archived && (
             <Text variant="caption" color="content-muted">

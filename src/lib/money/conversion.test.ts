@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { calculateBaseAmount, invertRate, multiplyRates } from './conversion';
+import { calculateBaseAmount, findInverseQuote, invertRate, multiplyRates } from './conversion';
 import { currencies } from './currencies';
 
 test.each([
@@ -73,4 +73,12 @@ test('an inverted rate keeps 15 significant digits', () => {
 
 test('a very small computed rate has no exponent', () => {
   expect(multiplyRates('0.0001', '0.0001')).toBe('0.00000001');
+});
+
+test.each(['150', '27500', '1.0842'])('findInverseQuote recovers a rate typed as %s', (quote) => {
+  expect(findInverseQuote(invertRate(quote))).toBe(quote);
+});
+
+test.each(['0.92', '0.5', '0.0000111732'])('findInverseQuote leaves %s as it was typed', (rate) => {
+  expect(findInverseQuote(rate)).toBeNull();
 });

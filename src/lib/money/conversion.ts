@@ -37,6 +37,13 @@ export function invertRate(rate: string): string {
   return roundRate(new PreciseDecimal(1).div(rate));
 }
 
+/** Returns the short rate that invertRate turned into rate: "150" for "0.00666666666666667". */
+export function findInverseQuote(rate: string): string | null {
+  // Inverting twice leaves a rounding error in the last two digits.
+  const quote = new Big(invertRate(rate)).prec(RATE_SIGNIFICANT_DIGITS - 2).toFixed();
+  return quote.length < rate.length / 2 && invertRate(quote) === rate ? quote : null;
+}
+
 export function multiplyRates(firstRate: string, secondRate: string): string {
   return roundRate(new Big(firstRate).times(secondRate));
 }
