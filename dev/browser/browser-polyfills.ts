@@ -20,8 +20,8 @@ export function installBrowserPolyfills(): void {
   document.addEventListener(
     'scroll',
     ({ target }) => {
-      if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden')
-        target.scrollTop = 0;
+      if (!(target instanceof Element) || target.scrollTop === 0) return;
+      if (getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
     },
     { capture: true },
   );
