@@ -10,15 +10,16 @@ export interface AlertKey {
   level: AlertLevel;
 }
 
-/** Logs an alert level for a budget's period. Returns false when it was already logged. */
-export async function logBudgetAlert(database: Database, key: AlertKey): Promise<boolean> {
-  const insertedRow = await database
+/** Logs keys and returns those that were not logged before. */
+export async function logBudgetAlerts(database: Database, keys: AlertKey[]): Promise<AlertKey[]> {
+  if (keys.length === 0) return [];
+  const sentAt = new Date().toISOString();
+  return database
     .insertInto('budgetAlertLog')
-    .values({ ...key, sentAt: new Date().toISOString() })
+    .values(keys.map((key) => ({ ...key, sentAt })))
     .onConflict((conflict) => conflict.doNothing())
-    .returning('level')
-    .executeTakeFirst();
-  return insertedRow !== undefined;
+    .returning(['budgetId', 'periodStart', 'level'])
+    .execute();
 }
 
 /** Also logs a level that was reached without a save, such as by an import or a lower limit. */

@@ -1,4 +1,4 @@
-import { type AlertKey, logBudgetAlert } from '@/database/budget-alert-log';
+import { type AlertKey, logBudgetAlerts } from '@/database/budget-alert-log';
 import { type BudgetProgress, getBudgetProgress, listBudgets } from '@/database/budget-queries';
 import type { Database } from '@/database/database';
 import type { TransactionInput } from '@/database/transactions';
@@ -26,25 +26,22 @@ export async function recordBudgetAlerts(
       active && (categoryIds.length === 0 || categoryIds.includes(transaction.categoryId)),
   );
 
-  const alerts: BudgetAlert[] = [];
-  for (const budget of affectedBudgets) {
-    const progress = await getBudgetProgress(database, budget, getToday(), weekStart);
-    if (!isDateInRange(getDatePart(transaction.occurredAt), progress.range)) continue;
-    const level = await logReachedLevels(database, progress);
-    if (level) alerts.push({ ...progress, level });
-  }
-  return alerts;
-}
+  const today = getToday();
+  const progressList = await Promise.all(
+    affectedBudgets.map((budget) => getBudgetProgress(database, budget, today, weekStart)),
+  );
+  const reachedKeys = progressList
+    .filter(({ range }) => isDateInRange(getDatePart(transaction.occurredAt), range))
+    .flatMap(listReachedAlertKeys);
+  const newKeys = await logBudgetAlerts(database, reachedKeys);
 
-async function logReachedLevels(
-  database: Database,
-  progress: BudgetProgress,
-): Promise<AlertLevel | null> {
-  let highestNewLevel: AlertLevel | null = null;
-  for (const key of listReachedAlertKeys(progress)) {
-    if (await logBudgetAlert(database, key)) highestNewLevel = key.level;
-  }
-  return highestNewLevel;
+  return progressList.flatMap((progress): BudgetAlert[] => {
+    const levels = newKeys
+      .filter((key) => key.budgetId === progress.budget.id)
+      .map((key) => key.level);
+    if (levels.length === 0) return [];
+    return [{ ...progress, level: levels.includes('exceeded') ? 'exceeded' : 'threshold' }];
+  });
 }
 
 /** Returns the log keys of the levels that progress has reached, lowest first. */
