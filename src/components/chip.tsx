@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/theme-provider';
 
 import { Icon } from './icon';
 import { Text, type TextColor } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 export type ChipTone = 'neutral' | 'warning' | 'danger';
 
@@ -40,6 +41,8 @@ export function Chip({
   trailingIcon,
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
+  // Two lines of large text would push the amount out of Quick Add on a small screen.
+  const maxLineCount = useIsLargeText() ? 1 : 2;
   const { className, color } = APPEARANCES[isSelected ? 'selected' : tone];
   return (
     <Pressable
@@ -54,7 +57,7 @@ export function Chip({
       {LeadingIcon && (
         <LeadingIcon size={18} color={iconColorHex && !isSelected ? iconColorHex : colors[color]} />
       )}
-      <Text variant="label" color={color} numberOfLines={2} className="shrink">
+      <Text variant="label" color={color} numberOfLines={maxLineCount} className="shrink">
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color={color} size={16} />}

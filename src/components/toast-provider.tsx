@@ -8,6 +8,8 @@ interface ToastControls {
   /** Replaces the visible toast, if any. */
   showToast: (options: ToastOptions) => void;
   dismissToast: () => void;
+  /** Leaves an error toast visible. */
+  dismissSuccessToast: () => void;
 }
 
 const ToastContext = createContext<ToastControls | null>(null);
@@ -19,6 +21,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     () => ({
       showToast: (options) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, options })),
       dismissToast: () => setToast(null),
+      dismissSuccessToast: () => setToast((current) => (current?.options.isError ? current : null)),
     }),
     [],
   );

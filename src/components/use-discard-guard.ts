@@ -15,10 +15,10 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const requestConfirmation = useConfirmation();
   const closeScreen = useCloseScreen();
   const isBypassedRef = useRef(false);
-  const { dismissToast } = useToast();
+  const { dismissSuccessToast } = useToast();
 
   // An earlier screen's toast would cover the form, and its action could lead away from it.
-  useEffect(() => dismissToast(), [dismissToast]);
+  useEffect(() => dismissSuccessToast(), [dismissSuccessToast]);
 
   usePreventRemove(isDirty, async ({ data }) => {
     const shouldLeave =

@@ -41,7 +41,9 @@ export function invertRate(rate: string): string {
 export function findInverseQuote(rate: string): string | null {
   // Inverting twice leaves a rounding error in the last two digits.
   const quote = new Big(invertRate(rate)).prec(RATE_SIGNIFICANT_DIGITS - 2).toFixed();
-  return quote.length < rate.length / 2 && invertRate(quote) === rate ? quote : null;
+  const isComputedRate = rate.length >= RATE_SIGNIFICANT_DIGITS;
+  const isShortQuote = quote.length < rate.length / 2;
+  return isComputedRate && isShortQuote && invertRate(quote) === rate ? quote : null;
 }
 
 export function multiplyRates(firstRate: string, secondRate: string): string {
